@@ -1,0 +1,42 @@
+// A zone with daylight saving time, so that calendar arithmetic is tested across a change.
+process.env.TZ = "America/New_York";
+
+const ESM_ONLY_PACKAGES = "p-queue|p-timeout";
+
+const commonConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  setupFiles: ["<rootDir>/test/support/remove-non-hermes-apis.ts"],
+};
+
+function createScreenProject(platform) {
+  const [packagePattern, ...otherPatterns] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
+  return {
+    ...commonConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    resolver: "<rootDir>/test/support/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/support/mock-native-modules.ts"],
+    transformIgnorePatterns: [
+      packagePattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES}))`],
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
