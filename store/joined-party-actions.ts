@@ -1,0 +1,50 @@
+import { changeMyReply, createJoinedParty, getNextSeq, type MyReply } from "@/model/joined-party";
+import { completeTitle } from "@/model/party-titles";
+import type { Invitation, PartyTitle } from "@/model/party.model";
+import type { Services } from "@/services/services.model";
+import type { PartyCollection } from "@/store/party-collection";
+import type { PreferencesStore } from "@/store/preferences-store";
+
+export type JoinedPartyActions = {
+  joinParty: (invitation: Invitation, reply: MyReply) => Promise<void>;
+  changeReply: (partyId: string, change: Partial<MyReply>) => Promise<void>;
+  /** Stores the poster and full title from `source`. Does nothing once the party or title is gone. */
+  completePartyTitle: (partyId: string, source: PartyTitle) => Promise<void>;
+};
+
+export function createJoinedPartyActions(
+  collection: PartyCollection,
+  { getNow }: Services,
+  preferences: PreferencesStore,
+): JoinedPartyActions {
+  function createSeq(): number {
+    return getNextSeq(preferences.state.getState().lastSeq, getNow());
+  }
+
+  return {
+    joinParty: (invitation, reply) =>
+      collection.runAction(async (parties, commitParty) => {
+        if (parties.has(invitation.id)) throw new Error(`party ${invitation.id} is already stored`);
+        await commitParty(createJoinedParty(invitation, reply, createSeq(), getNow()));
+      }),
+
+    changeReply: (partyId, change) =>
+      collection.runAction(async (parties, commitParty) => {
+        const party = parties.get(partyId);
+        if (party?.role !== "guest") throw new Error(`partyId ${partyId} is not a joined party`);
+        await commitParty(changeMyReply(party, change, createSeq()));
+      }),
+
+    completePartyTitle: (partyId, source) =>
+      collection.runAction(async (parties, commitParty) => {
+        const party = parties.get(partyId);
+        if (party?.role !== "guest") return;
+        const titles = party.titles.map((title) =>
+          title.malId === source.malId ? completeTitle(title, source) : title,
+        );
+        if (JSON.stringify(titles) !== JSON.stringify(party.titles)) {
+          await commitParty({ ...party, titles });
+        }
+      }),
+  };
+}
