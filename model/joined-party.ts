@@ -1,6 +1,6 @@
 import { getUnixTime } from "date-fns/getUnixTime";
 
-import { completeTitle } from "@/model/party-titles";
+import { completeTitles } from "@/model/party-titles";
 import type { Invitation, JoinedParty } from "@/model/party.model";
 import { collapseWhitespace } from "@/model/text";
 
@@ -47,9 +47,6 @@ export function applyPartyUpdate(
   nextSeq: number,
   now: Date,
 ): JoinedParty {
-  const titles = invitation.titles.map((title) => {
-    const knownTitle = party.titles.find(({ malId }) => malId !== null && malId === title.malId);
-    return knownTitle ? completeTitle(title, knownTitle) : title;
-  });
+  const titles = completeTitles(invitation.titles, party.titles);
   return { ...party, ...invitation, titles, mySeq: nextSeq, updatedAt: now.toISOString() };
 }

@@ -1,6 +1,11 @@
-import { getDisplayTitle, getLargePosterUrl, getLastEpisodeNumber } from "@/model/anime";
+import { getDisplayTitle, getLastEpisodeNumber, getPosterSource } from "@/model/anime";
 import type { AnimeSnapshot } from "@/model/anime.model";
-import { PARTY_LIMITS, type EpisodeRange, type PartyTitle } from "@/model/party.model";
+import {
+  PARTY_LIMITS,
+  type EpisodeRange,
+  type PartyDetails,
+  type PartyTitle,
+} from "@/model/party.model";
 import {
   collapseWhitespace,
   ELLIPSIS,
@@ -17,9 +22,33 @@ export function createPartyTitle(anime: AnimeSnapshot): PartyTitle {
   return {
     malId: anime.malId,
     title: truncateText(getDisplayTitle(anime), PARTY_LIMITS.title.max),
-    imageUrl: getLargePosterUrl(anime),
+    imageUrl: getPosterSource(anime, "large").imageUrl,
     episodeCount: anime.episodes,
     episodeRange: null,
+  };
+}
+
+/** What a party knows about an anime. Its `fetchedAt` is older than that of any response. */
+export function createPartialSnapshot(malId: number, title: PartyTitle): AnimeSnapshot {
+  return {
+    malId,
+    title: title.title,
+    titleEnglish: null,
+    imageUrl: title.imageUrl,
+    largeImageUrl: null,
+    score: null,
+    scoredBy: null,
+    rank: null,
+    episodes: title.episodeCount,
+    status: null,
+    type: null,
+    season: null,
+    year: null,
+    genres: [],
+    studios: [],
+    synopsis: null,
+    trailerYoutubeId: null,
+    fetchedAt: new Date(0).toISOString(),
   };
 }
 
@@ -37,20 +66,30 @@ export function hasDuplicateTitles(titles: TitleIdentity[]): boolean {
   return new Set(titles.map(getTitleKey)).size < titles.length;
 }
 
+export function includesTitle(titles: PartyTitle[], title: PartyTitle): boolean {
+  return titles.map(getTitleKey).includes(getTitleKey(title));
+}
+
+/** Removes `title` when it is listed, and appends it otherwise. */
+export function toggleTitle(titles: PartyTitle[], title: PartyTitle): PartyTitle[] {
+  if (!includesTitle(titles, title)) return [...titles, title];
+  return titles.filter((listedTitle) => getTitleKey(listedTitle) !== getTitleKey(title));
+}
+
 export function moveTitle(titles: PartyTitle[], fromIndex: number, toIndex: number): PartyTitle[] {
   const reorderedTitles = [...titles];
   reorderedTitles.splice(toIndex, 0, ...reorderedTitles.splice(fromIndex, 1));
   return reorderedTitles;
 }
 
-/** Adds what a code leaves out: the poster, the episode count and the rest of a truncated title. */
-export function completeTitle(title: PartyTitle, source: PartyTitle): PartyTitle {
-  return {
-    ...title,
-    title: title.title.endsWith(ELLIPSIS) ? source.title : title.title,
-    imageUrl: source.imageUrl,
-    episodeCount: source.episodeCount,
-  };
+/** Adds what a code leaves out, from the source with the same `malId`: the poster and the full title. */
+export function completeTitles(titles: PartyTitle[], sources: PartyTitle[]): PartyTitle[] {
+  return titles.map((title) => {
+    const source = sources.find(({ malId }) => malId !== null && malId === title.malId);
+    if (!source) return title;
+    const isTruncated = title.title.endsWith(ELLIPSIS);
+    return { ...title, title: isTruncated ? source.title : title.title, imageUrl: source.imageUrl };
+  });
 }
 
 export function validateEpisodeRange(
@@ -89,4 +128,10 @@ export function getFollowingEpisodes({
     first: episodeRange.last + 1,
     last: Math.min(episodeRange.last + rangeLength, lastEpisodeNumber),
   };
+}
+
+/** The title whose poster stands for the whole party. */
+export function getCoverTitle(party: PartyDetails): PartyTitle {
+  const firstWithPoster = party.titles.find(({ imageUrl }) => imageUrl !== null);
+  return firstWithPoster ?? party.titles[0] ?? createTypedTitle(party.name);
 }

@@ -41,12 +41,16 @@ export type NewReply = {
   previousRsvp: Rsvp | null;
 };
 
+/** A valid code that holds nothing new. */
+export type UnchangedScan =
+  | { kind: "ownParty" | "upToDate"; party: Party }
+  | { kind: "alreadyRecorded"; party: HostedParty; guest: Guest };
+
 /** In `partyUpdate` and `newReply`, `party` is the version to store. No other result writes. */
 export type ScanResult =
   | { kind: "rejected"; reason: ScanRejection }
   | { kind: "invitation"; payload: PartyPayload }
-  | { kind: "ownParty" | "upToDate"; party: Party }
   | { kind: "partyUpdate"; party: JoinedParty; previousParty: JoinedParty }
-  | { kind: "alreadyRecorded"; party: HostedParty; guest: Guest }
+  | UnchangedScan
   | NewReply
   | NameConflict;

@@ -35,6 +35,7 @@ export type CacheStore = {
   /** Looks in every stored response, and sends no request. */
   findSnapshot: (malId: number) => Promise<AnimeSnapshot | undefined>;
   getByteCount: () => Promise<number | undefined>;
+  setOffline: (isOffline: boolean) => void;
   /** Also aborts the running requests, so no response is written back. */
   resetState: () => void;
 };
@@ -146,6 +147,8 @@ export function createCacheStore(
     },
 
     getByteCount: () => tryQuery(readCacheByteCount),
+
+    setOffline: (isOffline) => state.setState({ isOffline }),
 
     resetState() {
       loadTasks.abortAllTasks();

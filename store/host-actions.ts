@@ -10,8 +10,8 @@ import type { Services } from "@/services/services.model";
 import type { PartyCollection } from "@/store/party-collection";
 
 export type HostActions = {
-  /** Invites the guests of `previousPartyId`, when given. Resolves to the new party's id. */
-  createParty: (details: PartyDetails, previousPartyId?: string) => Promise<string>;
+  /** Invites the guests of `previousPartyId`, when given. Does nothing if `partyId` is stored. */
+  createParty: (partyId: string, details: PartyDetails, previousPartyId?: string) => Promise<void>;
   editParty: (partyId: string, details: PartyDetails) => Promise<void>;
   setCancelled: (partyId: string, isCancelled: boolean) => Promise<void>;
   addTitle: (partyId: string, title: PartyTitle) => Promise<AddTitleError | undefined>;
@@ -37,15 +37,14 @@ export function createHostActions(collection: PartyCollection, services: Service
   }
 
   return {
-    createParty: (details, previousPartyId) =>
+    createParty: (partyId, details, previousPartyId) =>
       collection.runAction(async (parties, commitParty) => {
+        if (parties.has(partyId)) return;
         const previousGuests = previousPartyId
           ? getHostedParty(parties, previousPartyId).guests
           : [];
         const guests = previousGuests.map((guest) => reinviteGuest(guest, createId(), getNow()));
-        const party = createHostedParty(createId(), details, guests, getNow());
-        await commitParty(party);
-        return party.id;
+        await commitParty(createHostedParty(partyId, details, guests, getNow()));
       }),
 
     editParty: (partyId, details) =>

@@ -1,11 +1,12 @@
 import { changeMyReply, createJoinedParty, getNextSeq, type MyReply } from "@/model/joined-party";
-import { completeTitle } from "@/model/party-titles";
+import { completeTitles } from "@/model/party-titles";
 import type { Invitation, PartyTitle } from "@/model/party.model";
 import type { Services } from "@/services/services.model";
 import type { PartyCollection } from "@/store/party-collection";
 import type { PreferencesStore } from "@/store/preferences-store";
 
 export type JoinedPartyActions = {
+  /** Does nothing if the party is already stored. */
   joinParty: (invitation: Invitation, reply: MyReply) => Promise<void>;
   changeReply: (partyId: string, change: Partial<MyReply>) => Promise<void>;
   /** Stores the poster and full title from `source`. Does nothing once the party or title is gone. */
@@ -24,7 +25,7 @@ export function createJoinedPartyActions(
   return {
     joinParty: (invitation, reply) =>
       collection.runAction(async (parties, commitParty) => {
-        if (parties.has(invitation.id)) throw new Error(`party ${invitation.id} is already stored`);
+        if (parties.has(invitation.id)) return;
         await commitParty(createJoinedParty(invitation, reply, createSeq(), getNow()));
       }),
 
@@ -38,10 +39,8 @@ export function createJoinedPartyActions(
     completePartyTitle: (partyId, source) =>
       collection.runAction(async (parties, commitParty) => {
         const party = parties.get(partyId);
-        if (party?.role !== "guest") return;
-        const titles = party.titles.map((title) =>
-          title.malId === source.malId ? completeTitle(title, source) : title,
-        );
+        if (!party) return;
+        const titles = completeTitles(party.titles, [source]);
         if (JSON.stringify(titles) !== JSON.stringify(party.titles)) {
           await commitParty({ ...party, titles });
         }
