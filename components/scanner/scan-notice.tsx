@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice, NoticeActions } from "@/components/ui/notice";
+import { TextButton } from "@/components/ui/text-button";
+import type { ScanFeedback } from "@/hooks/scanner/use-scanner";
+import type { UnchangedScan } from "@/model/scan.model";
+import { describeRejection } from "@/utils/scan-text";
+
+type ScanNoticeProps = { feedback: ScanFeedback; onRetry: (text: string) => void };
+
+export function ScanNotice({ feedback, onRetry }: ScanNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  if (feedback.kind === "rejected") {
+    return <Notice tone="danger" icon="error-outline" {...describeRejection(t, feedback.reason)} />;
+  }
+  if (feedback.kind === "writeFailed") {
+    return (
+      <Notice tone="danger" icon="error-outline" title={t("common.saveFailed")}>
+        <NoticeActions>
+          <TextButton label={t("common.retry")} onPress={() => onRetry(feedback.text)} />
+        </NoticeActions>
+      </Notice>
+    );
+  }
+  return <UnchangedScanNotice result={feedback} />;
+}
+
+export function UnchangedScanNotice({ result }: { result: UnchangedScan }): ReactNode {
+  const { t } = useTranslation();
+  const message =
+    result.kind === "alreadyRecorded"
+      ? t(`rsvp.sentence.${result.guest.rsvp}`, { name: result.guest.name })
+      : result.party.name;
+  return (
+    <Notice tone="accent" icon="info-outline" title={t(`scan.${result.kind}`)} message={message} />
+  );
+}

@@ -1,0 +1,27 @@
+import { useRouter } from "expo-router";
+
+type EditorParameters = { partyId?: string; previousPartyId?: string; malId?: number };
+
+type PartyNavigation = {
+  openParty: (partyId: string) => void;
+  /** Returns to the party when it is under this screen, and replaces this screen otherwise. */
+  returnToParty: (partyId: string) => void;
+  /** Opens the host's invitation code, or the guest's reply code. */
+  openCode: (partyId: string, intent?: "leave") => void;
+  openEditor: (parameters?: EditorParameters) => void;
+  openScanner: (mode?: "replies") => void;
+};
+
+/** `navigate` ignores the screen that is already on top, so a double tap opens one. */
+export function usePartyNavigation(): PartyNavigation {
+  const router = useRouter();
+  return {
+    openParty: (partyId) => router.navigate({ pathname: "/party/[partyId]", params: { partyId } }),
+    returnToParty: (partyId) =>
+      router.dismissTo({ pathname: "/party/[partyId]", params: { partyId } }),
+    openCode: (partyId, intent) =>
+      router.navigate({ pathname: "/party/[partyId]/code", params: { partyId, intent } }),
+    openEditor: (params) => router.navigate({ pathname: "/party-editor", params }),
+    openScanner: (mode) => router.navigate({ pathname: "/scanner", params: { mode } }),
+  };
+}
