@@ -1,0 +1,1 @@
+export { DataSourceScreen as default } from "@/components/settings/data-source-screen";
