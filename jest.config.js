@@ -3,6 +3,8 @@ process.env.TZ = "America/New_York";
 
 const ESM_ONLY_PACKAGES = "p-queue|p-timeout";
 
+const PROJECT_FILE_PATTERN = "^(?!.*node_modules).*\\.tsx?$";
+
 const commonConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFiles: ["<rootDir>/test/support/remove-non-hermes-apis.ts"],
@@ -17,6 +19,10 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    transform: {
+      // As in Metro, the project's own files go through React Compiler.
+      [PROJECT_FILE_PATTERN]: ["babel-jest", { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } }],
+    },
     resolver: "<rootDir>/test/support/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/support/mock-native-modules.ts"],
     transformIgnorePatterns: [
