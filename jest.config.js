@@ -21,7 +21,18 @@ function createScreenProject(platform) {
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
     transform: {
       // As in Metro, the project's own files go through React Compiler.
-      [PROJECT_FILE_PATTERN]: ["babel-jest", { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } }],
+      [PROJECT_FILE_PATTERN]: [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
+    // Node stops running immediates once its real `clearImmediate` is given a fake one.
+    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
+    moduleNameMapper: {
+      ...commonConfig.moduleNameMapper,
+      // Metro reads this source. The CommonJS build that Jest would pick loses its worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     resolver: "<rootDir>/test/support/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/support/mock-native-modules.ts"],

@@ -51,7 +51,14 @@ export function buildWatchlistItem({ snapshot = buildSnapshot(), ...overrides } 
 }
 
 export function buildPartyTitle(overrides = {}) {
-  return { malId: 30, title: "Neon Genesis Evangelion", imageUrl: null, episodeCount: null, episodeRange: null, ...overrides };
+  return {
+    malId: 30,
+    title: "Neon Genesis Evangelion",
+    imageUrl: null,
+    episodeCount: null,
+    episodeRange: null,
+    ...overrides,
+  };
 }
 
 /** Starts on Friday at 19:00 in America/New_York, two days after `NOW`. */
@@ -72,25 +79,72 @@ export function buildInvitation(overrides = {}) {
 }
 
 function buildStoredParty(overrides) {
-  return buildInvitation({ createdAt: NOW.toISOString(), updatedAt: NOW.toISOString(), ...overrides });
+  return buildInvitation({
+    createdAt: NOW.toISOString(),
+    updatedAt: NOW.toISOString(),
+    ...overrides,
+  });
 }
 
 export function buildHostedParty(overrides = {}) {
-  return buildStoredParty({ role: "host", guests: [], scheduleRevision: 1, sharedRevision: 1, ...overrides });
+  return buildStoredParty({
+    role: "host",
+    guests: [],
+    scheduleRevision: 1,
+    sharedRevision: 1,
+    ...overrides,
+  });
 }
 
 export function buildJoinedParty(overrides = {}) {
-  return buildStoredParty({ role: "guest", myName: "Ben", myRsvp: "going", mySeq: 100, ...overrides });
+  return buildStoredParty({
+    role: "guest",
+    myName: "Ben",
+    myRsvp: "going",
+    mySeq: 100,
+    ...overrides,
+  });
 }
 
 export function buildGuest({ name = "Ben", ...overrides } = {}) {
-  return { id: `guest-${name}`, name, rsvp: "invited", addedAt: NOW.toISOString(), deviceId: null, replySeq: null, replyRevision: null, ...overrides };
+  return {
+    id: `guest-${name}`,
+    name,
+    rsvp: "invited",
+    addedAt: NOW.toISOString(),
+    deviceId: null,
+    replySeq: null,
+    replyRevision: null,
+    ...overrides,
+  };
 }
 
 export function buildPartyPayload(overrides = {}) {
-  return { v: 1, t: "party", id: PARTY_ID, rev: 1, n: "Friday Mecha Night", s: "2027-03-13T00:00:00Z", d: 180, l: "Sam’s flat", a: "", ti: [[30, "Neon Genesis Evangelion"]], ...overrides };
+  return {
+    v: 1,
+    t: "party",
+    id: PARTY_ID,
+    rev: 1,
+    n: "Friday Mecha Night",
+    s: "2027-03-13T00:00:00Z",
+    d: 180,
+    l: "Sam’s flat",
+    a: "",
+    ti: [[30, "Neon Genesis Evangelion"]],
+    ...overrides,
+  };
 }
 
 export function buildRsvpPayload(overrides = {}) {
-  return { v: 1, t: "rsvp", partyId: PARTY_ID, name: "Ben", rsvp: "going", deviceId: DEVICE_ID, seq: 100, rev: 1, ...overrides };
+  return {
+    v: 1,
+    t: "rsvp",
+    partyId: PARTY_ID,
+    name: "Ben",
+    rsvp: "going",
+    deviceId: DEVICE_ID,
+    seq: 100,
+    rev: 1,
+    ...overrides,
+  };
 }

@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, configure } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -6,6 +6,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { NATIVE_CONTROLS } from "@/components/native/native-controls";
 import { ServicesContext } from "@/hooks/use-services";
 import { i18n } from "@/utils/i18n";
+
+// The first render of a screen also compiles its lazily required modules.
+configure({ asyncUtilTimeout: 20_000 });
 
 /** Launches the real routes and native controls on `phone`, with real timers. */
 export async function renderApp(phone, initialUrl = "/") {
@@ -21,9 +24,14 @@ export async function renderApp(phone, initialUrl = "/") {
     );
   }
 
+  // Real HTTP responses and timers update the screen at any time, as on a phone, not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   const app = renderRouter("./app", { initialUrl, wrapper: AppProviders });
   // `renderRouter` turns on fake timers, which would stall real HTTP.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  act(() => jest.advanceTimersByTime(0));
   jest.useRealTimers();
+  // Opening the stores takes only microtasks on the in-memory database.
+  await act(async () => undefined);
   return app;
 }

@@ -36,7 +36,10 @@ export async function createTestPhone({ jikanServer, ...storedData } = {}) {
       listener(isOffline);
       return () => networkListeners.delete(listener);
     },
-    speechRecognizer: { requestAccess: jest.fn(async () => "unavailable"), startSession: jest.fn() },
+    speechRecognizer: {
+      requestAccess: jest.fn(async () => "unavailable"),
+      startSession: jest.fn(),
+    },
     showDialog: jest.fn(async () => null),
     shareMessage: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
@@ -60,7 +63,9 @@ export async function createTestPhone({ jikanServer, ...storedData } = {}) {
     },
     /** Answers the next dialog with the action that has `label`. */
     answerNextDialog(label) {
-      services.showDialog.mockImplementationOnce(async ({ actions }) => actions.find((action) => action.label === label).id);
+      services.showDialog.mockImplementationOnce(
+        async ({ actions }) => actions.find((action) => action.label === label).id,
+      );
     },
   };
 }

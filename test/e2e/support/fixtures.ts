@@ -11,6 +11,7 @@ const FIRST_APP_PORT = 18_100;
 
 export const test = baseTest.extend({
   servers: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, runTests, { parallelIndex }) => {
       const appPort = FIRST_APP_PORT + 2 * parallelIndex;
       const jikanServer = await startFakeJikanServer({ port: getFakeJikanPort(appPort) });
