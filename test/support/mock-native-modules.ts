@@ -1,8 +1,26 @@
-import { NativeModules } from "react-native";
+import { format } from "node:util";
+import { createElement } from "react";
+import { NativeModules, Platform } from "react-native";
 
 jest.mock("../../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule", () => ({
   ExpoUIModule: { getMaterialColors: () => ({}) },
 }));
+
+// A sheet's `Host` sets `pointerEvents="none"`, which on a phone does not reach the sheet's window.
+function mockHostModule({ Host, ...otherExports }) {
+  return {
+    ...otherExports,
+    Host: (props) => createElement(Host, { ...props, pointerEvents: undefined }),
+  };
+}
+
+jest.mock("../../node_modules/@expo/ui/src/swift-ui/Host", () =>
+  mockHostModule(jest.requireActual("../../node_modules/@expo/ui/src/swift-ui/Host")),
+);
+
+jest.mock("../../node_modules/@expo/ui/src/jetpack-compose/Host", () =>
+  mockHostModule(jest.requireActual("../../node_modules/@expo/ui/src/jetpack-compose/Host")),
+);
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
@@ -31,3 +49,27 @@ for (const moduleName of ANDROID_PICKER_MODULES) {
     dismiss: jest.fn(),
   };
 }
+
+// Android's sheet closes when its native `hide` resolves. `finishSheetClosing` calls `resolveHide`.
+if (Platform.OS === "android") {
+  const viewPrototype = {
+    hide() {
+      return new Promise((resolve) => {
+        this.resolveHide = resolve;
+      });
+    },
+  };
+  globalThis.expo.modules.ExpoUI = { ViewPrototypes: { ExpoUI: viewPrototype } };
+}
+
+// A test that expects a console message replaces the method with its own `jest.spyOn` mock.
+const consoleMessages = [];
+
+for (const method of ["error", "warn"]) {
+  console[method] = (...values) => consoleMessages.push(`console.${method}: ${format(...values)}`);
+}
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(messages.join("\n\n"));
+});
