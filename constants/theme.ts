@@ -63,6 +63,8 @@ export const FIXED_COLORS = {
   strongScrim: "#0b0e14e0",
   softScrim: "#0b0e1466",
   clearScrim: "#0b0e1400",
+  placeholderHighlight: "#ffffff47",
+  placeholderShade: "#0b0e1438",
   watchlistRow: "#17171c",
   destructiveFill: "#b8321a",
   onPastel: "#182437",

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { layoutStyles } from "@/components/ui/layout-styles";
 import { Screen } from "@/components/ui/screen";
 import { SIZES, SPACING } from "@/constants/theme";
-import { useHasBeenFocused } from "@/hooks/use-has-been-focused";
+import { useLatch } from "@/hooks/use-latch";
 import { useUiState } from "@/hooks/use-ui-state";
 
 const MAX_TITLE_FONT_SCALE = 1.3;
@@ -16,7 +17,7 @@ type TabScreenProps = { title: string; actions?: ReactNode; children: ReactNode 
 /** Native tabs all mount at launch, so `children` waits until its tab is first opened. */
 export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const hasBeenFocused = useHasBeenFocused();
+  const hasBeenFocused = useLatch(useIsFocused());
   const eraseCount = useUiState("eraseCount");
 
   return (

@@ -97,6 +97,8 @@ function PartyTextInput({
       error={editor.errorMessages[field]}
       onChangeText={(text) => editor.setField(field, text)}
       onBlur={() => editor.markVisited(field)}
+      multiline={field === "addressNote"}
+      submitBehavior="blurAndSubmit"
       enterKeyHint="done"
     />
   );

@@ -1,10 +1,13 @@
-import type { ReactNode } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import type { ComponentPropsWithRef, ReactNode } from "react";
+import { StyleSheet, TextInput } from "react-native";
 
 import { MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactNode {
+export function AppTextInput({
+  style,
+  ...inputProps
+}: ComponentPropsWithRef<typeof TextInput>): ReactNode {
   const { scheme, colors } = useTheme();
   return (
     <TextInput

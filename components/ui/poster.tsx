@@ -31,7 +31,7 @@ type ArtProps = {
   style: StyleProp<ViewStyle>;
 };
 
-/** A poster in any shape, over a gradient with the title's initials as its placeholder. */
+/** A poster in any shape, over a gradient landscape with the title's initials as its placeholder. */
 export function Art({
   source,
   initialsVariant = "screenTitle",
@@ -48,9 +48,14 @@ export function Art({
         style={StyleSheet.absoluteFill}
       />
       {blurRadius === undefined && (
-        <AppText variant={initialsVariant} color="onAccent" allowFontScaling={false}>
-          {getInitials(source.title, 2)}
-        </AppText>
+        <>
+          <View style={styles.sun} />
+          <View style={[styles.hill, styles.leftHill]} />
+          <View style={[styles.hill, styles.rightHill]} />
+          <AppText variant={initialsVariant} color="onAccent" allowFontScaling={false}>
+            {getInitials(source.title, 2)}
+          </AppText>
+        </>
       )}
       <RemoteImage url={source.imageUrl} blurRadius={blurRadius} />
     </View>
@@ -80,4 +85,22 @@ export function Poster({
 
 const styles = StyleSheet.create({
   art: { overflow: "hidden" },
+  sun: {
+    position: "absolute",
+    top: "10%",
+    right: "14%",
+    height: "16%",
+    aspectRatio: 1,
+    borderRadius: "50%",
+    backgroundColor: FIXED_COLORS.placeholderHighlight,
+  },
+  hill: {
+    position: "absolute",
+    width: "120%",
+    height: "60%",
+    borderRadius: "50%",
+    backgroundColor: FIXED_COLORS.placeholderShade,
+  },
+  leftHill: { top: "70%", left: "-45%" },
+  rightHill: { top: "78%", right: "-40%" },
 });

@@ -33,7 +33,7 @@ export function Skeleton({ style, children }: SkeletonProps): ReactNode {
 
 export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { colors } = useTheme();
-  return <View style={[styles.block, { backgroundColor: colors.controlFill }, style]} />;
+  return <View style={[styles.block, { backgroundColor: colors.separator }, style]} />;
 }
 
 export function SkeletonLine({ width }: { width: DimensionValue }): ReactNode {
@@ -65,7 +65,7 @@ export function RowsSkeleton({
 
 const animations = css.create({
   pulse: {
-    animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.65 } },
     animationDuration: "900ms",
     animationDirection: "alternate",
     animationIterationCount: "infinite",

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View, type TextInputProps } from "react-native";
+import { useRef, type ReactNode } from "react";
+import { Pressable, StyleSheet, type TextInput, type TextInputProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { AppTextInput } from "@/components/ui/app-text-input";
@@ -16,24 +16,25 @@ export type TextFieldProps = TextInputProps & {
 
 export function TextField({ label, error, isFilled, ...inputProps }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
   return (
-    <View style={[styles.field, isFilled && { backgroundColor: colors.background }]}>
+    // The label and the padding extend the touch target of the input.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[styles.field, isFilled && { backgroundColor: colors.background }]}
+    >
       <AppText aria-hidden variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppTextInput
-        aria-label={label}
-        style={inputProps.multiline ? styles.multilineInput : styles.input}
-        {...inputProps}
-      />
+      <AppTextInput ref={inputRef} aria-label={label} style={styles.input} {...inputProps} />
       <InlineError message={error} />
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: 10, borderRadius: RADII.card },
-  // The negative margin keeps a full touch target around one line of text.
-  input: { minHeight: SIZES.touchTarget, marginVertical: -SPACING.sm },
-  multilineInput: { height: 96, marginVertical: SPACING.xs, verticalAlign: "top" },
+  input: { minHeight: SPACING.xl, maxHeight: 108, marginVertical: SPACING.xxs },
 });

@@ -11,6 +11,8 @@ import type { WatchlistItem } from "@/model/watchlist.model";
 export function ProgressSummary({ item }: { item: WatchlistItem }): ReactNode {
   const { t } = useTranslation();
   const { score, episodes } = item.snapshot;
+  // "312 episodes watched" leaves no room for the score on its line.
+  const showsScore = item.status !== "watching" || episodes !== null;
   return (
     <>
       {item.isUnavailable && (
@@ -21,7 +23,7 @@ export function ProgressSummary({ item }: { item: WatchlistItem }): ReactNode {
       <AnimeFacts
         variant="caption"
         color="textPrimary"
-        score={score}
+        score={showsScore ? score : null}
         facts={[describeProgress(t, item)]}
       />
       {item.status === "watching" && episodes !== null && (

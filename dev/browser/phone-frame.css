@@ -12,9 +12,19 @@ body textarea,
   outline: none;
 }
 
-/* The browser's bottom sheet adds side padding that the phone's sheets do not have. */
+/* On a phone a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* Unlike the phone's sheets, the browser's adds side padding and dims only its own parent. */
 [data-vaul-drawer] {
   padding: 8px 0 0 !important;
+  box-shadow: 0 0 0 200vmax #0006;
+}
+
+[data-vaul-overlay] {
+  background: none !important;
 }
 
 .control-panel {

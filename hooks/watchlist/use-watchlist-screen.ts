@@ -1,6 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
+import { useLatch } from "@/hooks/use-latch";
 import { usePreference } from "@/hooks/use-preference";
 import { useStores } from "@/hooks/use-stores";
 import { useToasts } from "@/hooks/use-toasts";
@@ -33,6 +34,8 @@ export function useWatchlistScreen(): WatchlistScreenState {
   const order = usePreference("watchlistOrder");
   const sortedItems = useSortedItems(order);
   const [query, setQuery] = useState("");
+  // The field stays once shown, so the rows do not jump between two quick deletions.
+  const showsTextFilter = useLatch(sortedItems.length >= MIN_ITEM_COUNT_FOR_TEXT_FILTER);
 
   // Leaving the tab moves the rows whose status changed to their new filter.
   useFocusEffect(useCallback(() => watchlist.relistItems, [watchlist]));
@@ -53,7 +56,7 @@ export function useWatchlistScreen(): WatchlistScreenState {
     filter,
     order,
     query,
-    showsTextFilter: sortedItems.length >= MIN_ITEM_COUNT_FOR_TEXT_FILTER || query !== "",
+    showsTextFilter,
     selectFilter,
     setQuery,
     clearFilters,

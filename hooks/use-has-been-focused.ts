@@ -1,9 +1,0 @@
-import { useIsFocused } from "expo-router";
-import { useState } from "react";
-
-export function useHasBeenFocused(): boolean {
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
-  return hasBeenFocused;
-}
