@@ -1,6 +1,9 @@
 export type DataSourceUrlError = "required" | "notHttps" | "malformed";
 
-const URL_WITH_SCHEME = /[a-z]+:\/\/[^\s<>"']+/i;
+const QUOTATION_MARKS = /[<>"'`“”‘’「」]/g;
+const URL_WITH_SCHEME = /[a-z]+:\/\/\S+/i;
+/** A mistyped scheme, as in "https:/host", is parsed as the host name. */
+const SCHEME_NAME = /^https?$/i;
 const TRAILING_PUNCTUATION = /[/.,;!)]+$/;
 const MAX_INPUT_LENGTH = 2000;
 
@@ -8,13 +11,14 @@ const MAX_INPUT_LENGTH = 2000;
 export function parseDataSourceUrl(
   input: string,
 ): { baseUrl: string; error?: undefined } | { error: DataSourceUrlError } {
-  const text = input.normalize("NFKC").trim();
+  const text = input.normalize("NFKC").replace(QUOTATION_MARKS, " ").trim();
   if (text === "") return { error: "required" };
   if (text.length > MAX_INPUT_LENGTH) return { error: "malformed" };
 
   const address = URL_WITH_SCHEME.exec(text)?.[0] ?? `https://${text}`;
   const url = parseUrl(address.replace(TRAILING_PUNCTUATION, ""));
-  if (!url || /\s/.test(address) || url.username !== "") return { error: "malformed" };
+  if (!url || /\s/.test(address)) return { error: "malformed" };
+  if (url.username !== "" || SCHEME_NAME.test(url.hostname)) return { error: "malformed" };
   if (url.protocol !== "https:") return { error: "notHttps" };
 
   return { baseUrl: url.origin.toLowerCase() + url.pathname.replace(TRAILING_PUNCTUATION, "") };

@@ -66,9 +66,10 @@ export function upsertGuest(party: HostedParty, guest: Guest): HostedParty {
 
 /** Appends the first free numeric suffix, and shortens `name` to stay within the length limit. */
 export function findFreeGuestName(guests: Guest[], name: string): string {
+  const baseName = collapseWhitespace(name);
   for (let suffixNumber = 2; ; suffixNumber += 1) {
     const suffix = ` ${suffixNumber}`;
-    const prefix = sliceCodePoints(name, PARTY_LIMITS.guestName.max - suffix.length);
+    const prefix = sliceCodePoints(baseName, PARTY_LIMITS.guestName.max - suffix.length);
     const candidateName = collapseWhitespace(prefix + suffix);
     if (!findGuestByName(guests, candidateName)) return candidateName;
   }

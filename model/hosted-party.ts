@@ -4,7 +4,7 @@ import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 
 import { findChangedFields } from "@/model/party-changes";
-import { getFollowingEpisodes } from "@/model/party-titles";
+import { completeTitles, getFollowingEpisodes } from "@/model/party-titles";
 import { cleanPartyDetails, validateParty } from "@/model/party-validation";
 import type { Guest, HostedParty, PartyDetails, PartyTitle } from "@/model/party.model";
 
@@ -62,13 +62,19 @@ export function editHostedParty(
   edit: Partial<PartyDetails & { isCancelled: boolean }>,
   now: Date,
 ): HostedParty {
+  const details = cleanPartyDetails({ ...party, ...edit });
   const editedParty = {
     ...party,
-    ...cleanPartyDetails({ ...party, ...edit }),
+    ...details,
+    // `edit` lacks a poster that was stored while the editor was open.
+    titles: completeTitles(details.titles, party.titles),
     isCancelled: edit.isCancelled ?? party.isCancelled,
   };
   const changedFields = findChangedFields(party, editedParty);
-  if (changedFields.length === 0) return party;
+  const hasRenamedTitle = editedParty.titles.some(
+    ({ title }, index) => title !== party.titles[index]?.title,
+  );
+  if (changedFields.length === 0 && !hasRenamedTitle) return party;
 
   const revision = party.revision + 1;
   const isRescheduled =

@@ -18,6 +18,7 @@ export function findChangedFields(previous: Invitation, current: Invitation): Ch
   return areTitlesEqual ? changedFields : [...changedFields, "titles"];
 }
 
+/** An anime is compared by `malId`, because two codes can truncate its title differently. */
 function serializeTitles(titles: PartyTitle[]): string {
   return JSON.stringify(
     titles.map(({ malId, title, episodeRange }) => [

@@ -14,7 +14,7 @@ import {
   type RsvpPayload,
   type TitleEntry,
 } from "@/model/qr-payload.model";
-import { cleanText, truncateText } from "@/model/text";
+import { cleanText, countCodePoints, truncateText } from "@/model/text";
 
 /** Exclusive. The QR text is ASCII, so its length is its size in bytes. */
 const QR_TEXT_BYTE_LIMIT = 1200;
@@ -29,13 +29,18 @@ const LARGEST_ENVELOPE = {
 
 /** Returns the longest title length at which the code fits, or `null` when none does. */
 export function findMaxTitleLength(details: PartyDetails): number | null {
-  if (!fitsInCode(details, MIN_TRUNCATED_TITLE_LENGTH)) return null;
-
-  let lowerBound = MIN_TRUNCATED_TITLE_LENGTH;
   let upperBound: number = PARTY_LIMITS.title.max;
   if (fitsInCode(details, upperBound)) return upperBound;
 
+  // An ellipsis takes three bytes, so the code can fit at a title's full length and not below it.
+  const titleLengths = details.titles.map(({ title }) => countCodePoints(title));
+  const fittingLengths = [MIN_TRUNCATED_TITLE_LENGTH, ...titleLengths].filter(
+    (length) => length >= MIN_TRUNCATED_TITLE_LENGTH && fitsInCode(details, length),
+  );
+  if (fittingLengths.length === 0) return null;
+
   // Binary search: the code fits at `lowerBound` and does not fit at `upperBound`.
+  let lowerBound = Math.max(...fittingLengths);
   while (upperBound - lowerBound > 1) {
     const midpoint = Math.floor((lowerBound + upperBound) / 2);
     if (fitsInCode(details, midpoint)) lowerBound = midpoint;

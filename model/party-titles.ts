@@ -87,9 +87,17 @@ export function completeTitles(titles: PartyTitle[], sources: PartyTitle[]): Par
   return titles.map((title) => {
     const source = sources.find(({ malId }) => malId !== null && malId === title.malId);
     if (!source) return title;
-    const isTruncated = title.title.endsWith(ELLIPSIS);
-    return { ...title, title: isTruncated ? source.title : title.title, imageUrl: source.imageUrl };
+    return {
+      ...title,
+      title: isMoreComplete(source.title, title.title) ? source.title : title.title,
+      imageUrl: title.imageUrl ?? source.imageUrl,
+    };
   });
+}
+
+function isMoreComplete(sourceText: string, text: string): boolean {
+  if (!text.endsWith(ELLIPSIS)) return false;
+  return !sourceText.endsWith(ELLIPSIS) || sourceText.length > text.length;
 }
 
 export function validateEpisodeRange(

@@ -12,8 +12,12 @@ import { countCodePoints } from "@/model/text";
 const LINK_PREFIX = "mirukai://code/";
 const MAX_INPUT_LENGTH = 10_000;
 const BASE64URL_RUN = /[\w-]{8,}/g;
-/** A line break that a mail program inserts, with the quote markers that can follow it. */
-const LINE_WRAP = / ?\r?\n[> ]*/g;
+/** The base64url of `{"v":`, with which every code from this app starts. */
+const CODE_START = /(?=eyJ2Ijo)/;
+/** What wraps a long link: a line break with its indent or quote markers, or a zero-width space. */
+const LINE_WRAP = / ?\r?\n[> \t]*|\u200b/g;
+
+const jsonTextSchema = v.pipe(v.string(), v.parseJson());
 
 export type DecodedQrText =
   | { kind: "party"; payload: PartyPayload }
@@ -38,9 +42,7 @@ export function exceedsInputLimit(text: string): boolean {
 export function decodeQrText(text: string): DecodedQrText {
   if (exceedsInputLimit(text)) return { kind: "invalid" };
 
-  const runs = [text, text.replace(LINE_WRAP, "")].flatMap(
-    (variant) => variant.match(BASE64URL_RUN) ?? [],
-  );
+  const runs = [text, text.replace(LINE_WRAP, "")].flatMap(findBase64Runs);
   const codes = [...new Set(runs)].map(decodeRun).filter((code) => code.kind !== "invalid");
   const distinctCodeCount = new Set(codes.map((code) => JSON.stringify(code))).size;
 
@@ -48,8 +50,14 @@ export function decodeQrText(text: string): DecodedQrText {
   return codes[0] ?? { kind: "invalid" };
 }
 
+/** Adjacent text, such as the "_" of italics or a word on the next line, is part of a run. */
+function findBase64Runs(text: string): string[] {
+  const runs = text.match(BASE64URL_RUN) ?? [];
+  return runs.flatMap((run) => [run, ...run.split(CODE_START)]);
+}
+
 function decodeRun(run: string): DecodedQrText {
-  const json = parseBase64Json(run);
+  const json = parseLeadingObject(decodeBase64(run));
   if (v.is(newerPayloadSchema, json)) return { kind: "unsupportedVersion" };
 
   const { success, output: payload } = v.safeParse(qrPayloadSchema, json);
@@ -57,13 +65,21 @@ function decodeRun(run: string): DecodedQrText {
   return payload.t === "party" ? { kind: "party", payload } : { kind: "rsvp", payload };
 }
 
-function parseBase64Json(run: string): unknown {
-  // Adjacent text, such as the "_" that closes italics, extends the run past the JSON object.
+function decodeBase64(run: string): string {
   const wholeBytes = run.length % 4 === 1 ? run.slice(0, -1) : run;
   try {
-    const decodedText = Base64.decode(wholeBytes);
-    return JSON.parse(decodedText.slice(0, decodedText.lastIndexOf("}") + 1));
+    return Base64.decode(wholeBytes);
   } catch {
-    return undefined;
+    return "";
   }
+}
+
+/** Ignores what follows the JSON object, since adjacent text decodes to arbitrary characters. */
+function parseLeadingObject(text: string): unknown {
+  if (!text.trimStart().startsWith("{")) return undefined;
+  for (const { index } of text.matchAll(/\}/g)) {
+    const { success, output } = v.safeParse(jsonTextSchema, text.slice(0, index + 1));
+    if (success) return output;
+  }
+  return undefined;
 }

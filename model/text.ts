@@ -1,4 +1,5 @@
 export const ELLIPSIS = "…";
+const FRACTION_SLASH = "\u2044";
 
 export type TextLimits = { min: number; max: number };
 export type TextError = "required" | "tooLong";
@@ -39,11 +40,12 @@ export function normalizeText(text: string): string {
   return collapseWhitespace(text.normalize("NFKC")).toLowerCase().replaceAll("’", "'");
 }
 
-/** Returns a comparison key that also ignores accents. */
+/** Returns a comparison key that also ignores accents, and reads "½" as "1/2". */
 export function foldAccents(text: string): string {
   return normalizeText(text)
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "");
+    .replace(/[\u0300-\u036f]/g, "")
+    .replaceAll(FRACTION_SLASH, "/");
 }
 
 /** Accepts surrounding spaces and full-width digits. Returns `null` for any other text. */
