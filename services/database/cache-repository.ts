@@ -22,7 +22,7 @@ export async function readCacheEntry<Data>(
     "SELECT json, fetched_at FROM cache_entries WHERE key = ?",
     [key],
   );
-  if (!row) return undefined;
+  if (!row || Number.isNaN(Date.parse(row.fetched_at))) return undefined;
 
   const data = parseEntry(row.json, schema);
   return data === undefined ? undefined : { data, fetchedAt: row.fetched_at };

@@ -23,8 +23,9 @@ export async function runTransaction(
   connection: SqlConnection,
   writeRows: () => Promise<unknown>,
 ): Promise<void> {
-  await connection.execAsync("BEGIN");
   try {
+    // BEGIN fails inside a transaction that a failed ROLLBACK left open. The `catch` ends that one.
+    await connection.execAsync("BEGIN");
     await writeRows();
     await connection.execAsync("COMMIT");
   } catch (error) {

@@ -18,12 +18,14 @@ export async function migrateDatabase(
     );
   }
 
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
+  // With foreign keys on, a migration that rebuilds a table would delete its child rows.
+  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = OFF;");
   for (let version = storedVersion; version < migrations.length; version += 1) {
     await runTransaction(connection, () =>
       connection.execAsync(`${migrations[version]}; PRAGMA user_version = ${version + 1};`),
     );
   }
+  await connection.execAsync("PRAGMA foreign_keys = ON");
 }
 
 async function readSchemaVersion(connection: SqlConnection): Promise<number> {
