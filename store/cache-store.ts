@@ -67,10 +67,12 @@ export function createCacheStore(
   }
 
   function publishSnapshots(snapshots: AnimeSnapshot[]): void {
-    const addedSnapshots = Object.fromEntries(snapshots.map((anime) => [anime.malId, anime]));
-    state.setState(({ snapshotsById }) => ({
-      snapshotsById: { ...snapshotsById, ...addedSnapshots },
-    }));
+    const snapshotsById = { ...state.getState().snapshotsById };
+    for (const snapshot of snapshots) {
+      const knownFetchedAt = snapshotsById[snapshot.malId]?.fetchedAt ?? "";
+      if (snapshot.fetchedAt >= knownFetchedAt) snapshotsById[snapshot.malId] = snapshot;
+    }
+    state.setState({ snapshotsById });
   }
 
   function publishValue<Data>(resource: Resource<Data>, value: CachedValue<Data>): void {
@@ -84,9 +86,10 @@ export function createCacheStore(
     state.setState({ entries: { ...entries, [key]: { ...entries[key], failure } } });
   }
 
+  /** An entry whose latest request failed is stale, so the next load retries it. */
   function isFresh<Data>(resource: Resource<Data>): boolean {
-    const fetchedAt = getCacheEntry(state.getState(), resource)?.fetchedAt;
-    if (fetchedAt === undefined) return false;
+    const { fetchedAt, failure } = getCacheEntry(state.getState(), resource) ?? {};
+    if (fetchedAt === undefined || failure !== undefined) return false;
     const ageMs = services.getNow().getTime() - Date.parse(fetchedAt);
     return ageMs >= 0 && ageMs < resource.lifetimeMs;
   }

@@ -15,7 +15,8 @@ export async function findSnapshots(
   const unknownMalIds: number[] = [];
   for (const malId of malIds) {
     const savedSnapshot = watchlist.state.getState().itemsById.get(malId)?.snapshot;
-    const snapshot = savedSnapshot ?? (await cache.findSnapshot(malId));
+    // A title that was saved offline from a party has no poster yet.
+    const snapshot = savedSnapshot?.imageUrl ? savedSnapshot : await cache.findSnapshot(malId);
     if (signal.aborted) return;
     if (snapshot) onFound(snapshot);
     else unknownMalIds.push(malId);

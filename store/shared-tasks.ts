@@ -32,6 +32,8 @@ export function createSharedTasks(): SharedTasks {
 
   return {
     runTask(key, startTask, callerSignal) {
+      if (callerSignal?.aborted) return Promise.resolve();
+
       const task = getOrStartTask(key, startTask);
       task.callerCount += 1;
       callerSignal?.addEventListener("abort", () => {

@@ -1,0 +1,132 @@
+import { DEFAULT_PREFERENCES } from "@/model/preferences.model";
+import { getListResource } from "@/store/resources";
+import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
+import { readTables } from "@/test/services/database/read-tables";
+import { deferNextResponse, getShownData, launchApp, restartApp } from "@/test/store/store-support";
+import { STORED_DATA } from "@/test/store/stored-data";
+import { DEVICE_ID } from "@/test/support/builders";
+
+const TOP_LIST = getListResource("top", 1);
+
+let jikanServer;
+let app;
+
+beforeEach(async () => {
+  jikanServer = await startFakeJikanServer();
+  app = await launchApp({ jikanServer, ...STORED_DATA });
+});
+
+afterEach(() => jikanServer.close());
+
+/** The keys of everything that is cached, in memory and in the database. */
+function getCachedKeys() {
+  const { entries, snapshotsById } = app.cache.state.getState();
+  const storedKeys = readTables(app.connection).cache_entries.map(({ key }) => key);
+  return [...Object.keys(entries), ...Object.keys(snapshotsById), ...storedKeys];
+}
+
+describe.each([
+  ["clearCache", () => app.clearCache()],
+  ["eraseAllData", () => app.eraseAllData()],
+  ["selectDataSource", () => app.selectDataSource(null)],
+])("%s", (_, runAction) => {
+  test("empties the response cache", async () => {
+    await app.cache.loadResource(TOP_LIST);
+
+    await runAction();
+
+    expect(getCachedKeys()).toEqual([]);
+  });
+
+  test("discards a response that is in flight", async () => {
+    const arrival = deferNextResponse(app);
+    const load = app.cache.loadResource(TOP_LIST);
+    const deliverResponse = await arrival;
+
+    await runAction();
+    deliverResponse();
+    await load;
+
+    expect(getCachedKeys()).toEqual([]);
+  });
+
+  test("discards a response that is shown and not yet stored", async () => {
+    const action = new Promise((resolve) => {
+      const unsubscribe = app.cache.state.subscribe(() => {
+        unsubscribe();
+        resolve(runAction());
+      });
+    });
+
+    await Promise.all([app.cache.loadResource(TOP_LIST), action]);
+
+    expect(getCachedKeys()).toEqual([]);
+  });
+});
+
+test.each(["clearCache", "eraseAllData"])("%s clears the image cache", async (actionName) => {
+  await app[actionName]();
+
+  expect(app.services.clearImageCache).toHaveBeenCalledTimes(1);
+});
+
+test("clearing the cache keeps parties, the watchlist and preferences", async () => {
+  const shownData = getShownData(app);
+
+  await app.clearCache();
+
+  expect(getShownData(await restartApp(app))).toEqual(shownData);
+});
+
+describe("erasing all data", () => {
+  beforeEach(() => app.eraseAllData());
+
+  test("leaves no row in any table", () => {
+    expect(Object.values(readTables(app.connection)).flat()).toEqual([]);
+  });
+
+  test("leaves the stores as on the first launch, with a new deviceId", () => {
+    expect(getShownData(app)).toEqual({
+      parties: new Map(),
+      watchlist: new Map(),
+      preferences: { ...DEFAULT_PREFERENCES, deviceId: expect.not.stringMatching(DEVICE_ID) },
+    });
+  });
+
+  test("resets the interface state", () => {
+    expect(app.ui.state.getState().eraseCount).toBe(1);
+  });
+});
+
+describe("after another data source is selected", () => {
+  let otherServer;
+
+  beforeEach(async () => {
+    otherServer = await startFakeJikanServer();
+    await app.selectDataSource(otherServer.baseUrl);
+  });
+
+  afterEach(() => otherServer.close());
+
+  test("requests go to it", async () => {
+    await app.cache.loadResource(TOP_LIST);
+
+    expect(otherServer.requests).toHaveLength(1);
+  });
+
+  test("requests go to it after a restart", async () => {
+    const { cache } = await restartApp(app);
+
+    await cache.loadResource(TOP_LIST);
+
+    expect(otherServer.requests).toHaveLength(1);
+  });
+
+  test("null selects the default again", async () => {
+    await app.selectDataSource(null);
+
+    await app.cache.loadResource(TOP_LIST);
+
+    expect(jikanServer.requests).toHaveLength(1);
+  });
+});
