@@ -6,7 +6,7 @@ export function getPartyEnd(party: PartyDetails): Date {
   return addMinutes(party.startsAt, party.durationMin);
 }
 
-export function hasPartyEnded(party: PartyDetails, now: Date): boolean {
+function hasPartyEnded(party: PartyDetails, now: Date): boolean {
   return now > getPartyEnd(party);
 }
 

@@ -54,7 +54,7 @@ export type SegmentsProps = {
 };
 
 /** The controls that the operating system draws. */
-export type NativeControls = {
+type NativeControls = {
   TabNavigator: ComponentType;
   DateTimeField: ComponentType<DateTimeFieldProps>;
   Menu: ComponentType<MenuProps>;

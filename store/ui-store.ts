@@ -4,7 +4,7 @@ import type { Invitation, PartyRole } from "@/model/party.model";
 
 const TOAST_DURATION_MS = 5000;
 
-export type Toast = {
+type Toast = {
   id: number;
   message: string;
   action?: { label: string; onPress: () => void };

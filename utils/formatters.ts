@@ -90,7 +90,7 @@ export function createFormatters({
     formatScore: (score) => scoreFormat.format(score),
 
     formatByteCount: (byteCount) =>
-      byteCount < BYTES_PER_MEGABYTE
+      byteCount <= BYTES_PER_MEGABYTE - BYTES_PER_KILOBYTE
         ? t("format.kilobytes", { size: Math.ceil(byteCount / BYTES_PER_KILOBYTE) })
         : t("format.megabytes", { size: numberFormat.format(byteCount / BYTES_PER_MEGABYTE) }),
   };

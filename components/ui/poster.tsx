@@ -12,6 +12,7 @@ import { AppText } from "@/components/ui/app-text";
 import { layoutStyles } from "@/components/ui/layout-styles";
 import { RemoteImage } from "@/components/ui/remote-image";
 import {
+  FIXED_COLORS,
   PLACEHOLDER_GRADIENTS,
   POSTER_ASPECT_RATIO,
   RADII,

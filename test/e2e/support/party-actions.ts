@@ -9,7 +9,7 @@ import {
 } from "@/test/e2e/support/screen-actions";
 
 export const PARTY_NAME = "Friday Mecha Night";
-export const PARTY_TITLES = ["Neon Genesis Evangelion", "Cowboy Bebop"];
+const PARTY_TITLES = ["Neon Genesis Evangelion", "Cowboy Bebop"];
 
 export async function openNewPartyEditor(phone) {
   await openTab(phone, "Parties");
