@@ -11,14 +11,16 @@ export function showDialog<ActionId extends string>(
       style: action.isDestructive ? "destructive" : "default",
       onPress: () => resolve(action.id),
     }));
-    Alert.alert(
-      dialog.title,
-      dialog.message,
-      [
-        { text: dialog.cancelLabel, style: "cancel", onPress: () => resolve(null) },
-        ...actionButtons,
-      ],
-      { cancelable: true, onDismiss: () => resolve(null) },
-    );
+    const cancelButton: AlertButton = {
+      text: dialog.cancelLabel,
+      style: "cancel",
+      onPress: () => resolve(null),
+    };
+    // Android ignores `style` and makes the second-to-last button the dismissive one.
+    const buttons = [...actionButtons.slice(0, -1), cancelButton, ...actionButtons.slice(-1)];
+    Alert.alert(dialog.title, dialog.message, buttons, {
+      cancelable: true,
+      onDismiss: () => resolve(null),
+    });
   });
 }

@@ -11,6 +11,9 @@ type NativeSpeechModule = typeof ExpoSpeechRecognitionModule;
 
 const MAX_SESSION_DURATION_MS = 10_000;
 
+/** iOS accepts only the exact tags that it lists, and phones also report others, such as "en-DE". */
+const FALLBACK_LANGUAGE_TAG = "en-US";
+
 const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechFailure>> = {
   "not-allowed": "denied",
   "service-not-allowed": "unavailable",
@@ -39,7 +42,8 @@ function startSession(
 ): SpeechSession {
   let finalTranscript = "";
   let transcript = "";
-  let failure: SpeechFailure = "silence";
+  let errorCode: ExpoSpeechRecognitionErrorCode | null = null;
+  let activeLanguageTag = languageTag;
   let hasEnded = false;
 
   const durationTimer = setTimeout(() => nativeModule.stop(), MAX_SESSION_DURATION_MS);
@@ -55,12 +59,27 @@ function startSession(
     }),
     nativeModule.addListener("error", ({ error }) => {
       if (error === "aborted") endSession({ kind: "aborted" });
-      else failure = FAILURES_BY_ERROR_CODE[error] ?? "unknown";
+      else errorCode = error;
     }),
     nativeModule.addListener("end", () => {
-      endSession(transcript ? { kind: "transcript", transcript } : { kind: "failure", failure });
+      if (transcript) {
+        endSession({ kind: "transcript", transcript });
+      } else if (
+        errorCode === "language-not-supported" &&
+        activeLanguageTag !== FALLBACK_LANGUAGE_TAG
+      ) {
+        activeLanguageTag = FALLBACK_LANGUAGE_TAG;
+        startRecognition();
+      } else {
+        endSession({ kind: "failure", failure: getFailure(errorCode) });
+      }
     }),
   ];
+
+  function startRecognition(): void {
+    errorCode = null;
+    nativeModule.start({ lang: activeLanguageTag, interimResults: true, iosTaskHint: "search" });
+  }
 
   function endSession(outcome: SpeechOutcome): void {
     hasEnded = true;
@@ -69,7 +88,7 @@ function startSession(
     listeners.onEnd(outcome);
   }
 
-  nativeModule.start({ lang: languageTag, interimResults: true, iosTaskHint: "search" });
+  startRecognition();
 
   return {
     stop: () => nativeModule.stop(),
@@ -79,4 +98,9 @@ function startSession(
       nativeModule.abort();
     },
   };
+}
+
+function getFailure(errorCode: ExpoSpeechRecognitionErrorCode | null): SpeechFailure {
+  if (errorCode === null) return "silence";
+  return FAILURES_BY_ERROR_CODE[errorCode] ?? "unknown";
 }
