@@ -48,9 +48,9 @@ export function createFormatters({
   const scoreFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
 
   function applyDateFormat(date: DateInput, options: Intl.DateTimeFormatOptions): string {
-    const cacheKey = JSON.stringify(options);
-    const dateFormat =
-      dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    // A formatter keeps the zone that it was created in. Hermes rejects some zones as an option.
+    const cacheKey = JSON.stringify([options, timeZone]);
+    const dateFormat = dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
     dateFormats.set(cacheKey, dateFormat);
     return dateFormat.format(new Date(date));
   }

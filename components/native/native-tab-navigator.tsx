@@ -1,4 +1,3 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,10 +25,7 @@ export function NativeTabNavigator(): ReactNode {
           disableAutomaticContentInsets={Platform.OS === "ios"}
         >
           <NativeTabs.Trigger.Label>{t(tab.labelKey)}</NativeTabs.Trigger.Label>
-          <NativeTabs.Trigger.Icon
-            sf={tab.sf}
-            src={<NativeTabs.Trigger.VectorIcon family={MaterialIcons} name={tab.md} />}
-          />
+          <NativeTabs.Trigger.Icon sf={tab.sf} md={tab.md} />
         </NativeTabs.Trigger>
       ))}
     </NativeTabs>

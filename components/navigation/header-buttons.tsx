@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { IconButton, type IconCircleVariant } from "@/components/ui/icon-button";
 import { useGoBack } from "@/hooks/use-go-back";
 
-/** With Liquid Glass, the stack header draws the circle behind each button itself. */
 export function getHeaderButtonVariant(isOverArt: boolean): IconCircleVariant {
-  if (isLiquidGlassAvailable()) return "plain";
-  return isOverArt ? "overlay" : "filled";
+  if (isOverArt) return "overlay";
+  // With Liquid Glass, the stack header draws the circle behind each button itself.
+  return isLiquidGlassAvailable() ? "plain" : "filled";
 }
 
 export type BackButtonKind = "back" | "close";

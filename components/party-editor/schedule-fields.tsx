@@ -1,7 +1,7 @@
 import { startOfMinute } from "date-fns/startOfMinute";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { RowGroup } from "@/components/ui/card";
@@ -22,6 +22,11 @@ export function ScheduleFields({ editor }: { editor: PartyEditor }): ReactNode {
   const { controls } = useServices();
   const { formatDuration, formatTime } = useFormatters();
   const { details, errorMessages, setField } = editor;
+
+  function setDuration(durationMin: number): void {
+    setField("durationMin", durationMin);
+    AccessibilityInfo.announceForAccessibility(formatDuration(durationMin));
+  }
 
   return (
     <RowGroup>
@@ -47,16 +52,16 @@ export function ScheduleFields({ editor }: { editor: PartyEditor }): ReactNode {
             icon="remove"
             label={t("editor.shorter")}
             disabled={details.durationMin - DURATION_STEP_MIN < PARTY_LIMITS.durationMin.min}
-            onPress={() => setField("durationMin", details.durationMin - DURATION_STEP_MIN)}
+            onPress={() => setDuration(details.durationMin - DURATION_STEP_MIN)}
           />
-          <AppText variant="rowTitle" aria-live="polite" isCentered style={styles.duration}>
+          <AppText variant="rowTitle" isCentered style={styles.duration}>
             {formatDuration(details.durationMin)}
           </AppText>
           <IconButton
             icon="add"
             label={t("editor.longer")}
             disabled={details.durationMin + DURATION_STEP_MIN > PARTY_LIMITS.durationMin.max}
-            onPress={() => setField("durationMin", details.durationMin + DURATION_STEP_MIN)}
+            onPress={() => setDuration(details.durationMin + DURATION_STEP_MIN)}
           />
         </View>
       </View>

@@ -36,5 +36,5 @@ export function TextField({ label, error, isFilled, ...inputProps }: TextFieldPr
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: 10, borderRadius: RADII.card },
-  input: { minHeight: SPACING.xl, maxHeight: 108, marginVertical: SPACING.xxs },
+  input: { minHeight: SPACING.xl, maxHeight: 72, marginVertical: SPACING.xxs },
 });

@@ -4,7 +4,7 @@ type EditorParameters = { partyId?: string; previousPartyId?: string; malId?: nu
 
 type PartyNavigation = {
   openParty: (partyId: string) => void;
-  /** Returns to the party when it is under this screen, and replaces this screen otherwise. */
+  /** Shows the party in the nearest Party Detail under this screen, or else replaces this screen. */
   returnToParty: (partyId: string) => void;
   /** Opens the host's invitation code, or the guest's reply code. */
   openCode: (partyId: string, intent?: "leave") => void;

@@ -14,8 +14,12 @@ export type Database = {
   runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
 };
 
+/** Stores can be opened again, as after a render error, while earlier ones are still writing. */
+const taskQueuesByConnection = new WeakMap<SqlConnection, PQueue>();
+
 export function createDatabase(connection: SqlConnection): Database {
-  const taskQueue = new PQueue({ concurrency: 1 });
+  const taskQueue = taskQueuesByConnection.get(connection) ?? new PQueue({ concurrency: 1 });
+  taskQueuesByConnection.set(connection, taskQueue);
   return { runExclusive: (task) => taskQueue.add(() => task(connection)) };
 }
 

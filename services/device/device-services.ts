@@ -3,6 +3,7 @@ import { openSettings, openURL } from "expo-linking";
 import { openDatabaseAsync } from "expo-sqlite";
 import { Share } from "react-native";
 
+import type { SqlConnection } from "@/services/database/database";
 import { maximizeBrightness } from "@/services/device/brightness";
 import { showDialog } from "@/services/device/dialog";
 import { playHaptic } from "@/services/device/haptics";
@@ -16,8 +17,13 @@ type DeviceServices = Omit<Services, "controls" | "defaultJikanBaseUrl" | "speec
 
 export function createDeviceServices(): DeviceServices {
   limitImageCache();
+  let connection: SqlConnection | undefined;
+
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    async openDatabase() {
+      connection ??= await openDatabaseAsync(DATABASE_NAME);
+      return connection;
+    },
     fetch: (url, init) => fetch(url, init),
     createId: randomUUID,
     getNow: () => new Date(),

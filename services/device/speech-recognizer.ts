@@ -43,10 +43,10 @@ function startSession(
   let finalTranscript = "";
   let transcript = "";
   let errorCode: ExpoSpeechRecognitionErrorCode | null = null;
-  let activeLanguageTag = languageTag;
+  let canFallBack = languageTag !== FALLBACK_LANGUAGE_TAG;
   let hasEnded = false;
 
-  const durationTimer = setTimeout(() => nativeModule.stop(), MAX_SESSION_DURATION_MS);
+  const durationTimer = setTimeout(stopRecognition, MAX_SESSION_DURATION_MS);
   const subscriptions = [
     nativeModule.addListener("result", ({ results, isFinal }) => {
       const segment = results[0]?.transcript.trim();
@@ -64,21 +64,23 @@ function startSession(
     nativeModule.addListener("end", () => {
       if (transcript) {
         endSession({ kind: "transcript", transcript });
-      } else if (
-        errorCode === "language-not-supported" &&
-        activeLanguageTag !== FALLBACK_LANGUAGE_TAG
-      ) {
-        activeLanguageTag = FALLBACK_LANGUAGE_TAG;
-        startRecognition();
+      } else if (errorCode === "language-not-supported" && canFallBack) {
+        canFallBack = false;
+        startRecognition(FALLBACK_LANGUAGE_TAG);
       } else {
         endSession({ kind: "failure", failure: getFailure(errorCode) });
       }
     }),
   ];
 
-  function startRecognition(): void {
+  function stopRecognition(): void {
+    canFallBack = false;
+    nativeModule.stop();
+  }
+
+  function startRecognition(lang: string): void {
     errorCode = null;
-    nativeModule.start({ lang: activeLanguageTag, interimResults: true, iosTaskHint: "search" });
+    nativeModule.start({ lang, interimResults: true, iosTaskHint: "search" });
   }
 
   function endSession(outcome: SpeechOutcome): void {
@@ -88,10 +90,10 @@ function startSession(
     listeners.onEnd(outcome);
   }
 
-  startRecognition();
+  startRecognition(languageTag);
 
   return {
-    stop: () => nativeModule.stop(),
+    stop: stopRecognition,
     abort() {
       if (hasEnded) return;
       endSession({ kind: "aborted" });

@@ -27,6 +27,15 @@ test("a failed transaction does not affect a concurrent one", async () => {
   expect(readValues()).toEqual([2]);
 });
 
+test("two databases on one connection do not overlap their transactions", async () => {
+  const firstCommit = commitSql("INSERT INTO numbers VALUES (1)");
+  database = createDatabase(connection);
+
+  await Promise.all([firstCommit, commitSql("INSERT INTO numbers VALUES (2)")]);
+
+  expect(readValues()).toEqual([1, 2]);
+});
+
 test("a transaction that SQLite rolls back by itself rejects with the original error", async () => {
   await expect(commitSql("INSERT OR ROLLBACK INTO numbers VALUES (1), (1)")).rejects.toThrow(
     "UNIQUE constraint failed",

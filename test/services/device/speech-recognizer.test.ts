@@ -150,6 +150,22 @@ test("an unsupported language continues the session in English", () => {
   expect(listeners.onEnd).not.toHaveBeenCalled();
 });
 
+test("silence after the English fallback is reported as silence", () => {
+  createSpeechRecognizer(nativeModule).startSession("en-DE", listeners);
+
+  emitEvents([buildErrorEvent("language-not-supported"), END_EVENT, END_EVENT]);
+
+  expect(listeners.onEnd.mock.calls).toEqual([[{ kind: "failure", failure: "silence" }]]);
+});
+
+test("a stopped session does not start again in English", () => {
+  createSpeechRecognizer(nativeModule).startSession("en-DE", listeners).stop();
+
+  emitEvents([buildErrorEvent("language-not-supported"), END_EVENT]);
+
+  expect(nativeModule.start).toHaveBeenCalledTimes(1);
+});
+
 describe("ending a session", () => {
   test.each([
     [9_999, 0],
