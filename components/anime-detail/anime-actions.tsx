@@ -22,7 +22,7 @@ export function AnimeActions({ anime }: { anime: AnimeSnapshot }): ReactNode {
     <>
       <Button
         label={t(isSaved ? "detail.inWatchlist" : "detail.addToWatchlist")}
-        icon={isSaved ? "bookmark-added" : "bookmark-border"}
+        icon={isSaved ? "bookmark" : "bookmark-border"}
         variant={isSaved ? "selected" : "primary"}
         onPress={toggleSaved}
       />

@@ -28,21 +28,26 @@ export function AnimeHeading({ anime }: { anime: AnimeSnapshot }): ReactNode {
   const { t } = useTranslation();
   const headerHeight = useHeaderHeight();
   const title = getDisplayTitle(anime);
+  const isTitleLong = title.length > LONG_TITLE_LENGTH;
   const season = SEASONS.find((name) => name === anime.season);
   const premiere =
     season && anime.year ? t(`detail.season.${season}`, { year: anime.year }) : anime.year;
 
   return (
-    <View style={[styles.heading, styles.fullWidth, { paddingTop: headerHeight + SPACING.sm }]}>
-      <Backdrop source={getPosterSource(anime, "small")} height={headerHeight + BACKDROP_HEIGHT} />
+    <View
+      style={[
+        styles.heading,
+        styles.fullWidth,
+        isTitleLong && styles.stacked,
+        { paddingTop: headerHeight + SPACING.sm },
+      ]}
+    >
+      <Backdrop source={getPosterSource(anime, "large")} height={headerHeight + BACKDROP_HEIGHT} />
       <View style={[styles.poster, styles.posterShadow]}>
         <Poster source={getPosterSource(anime, "large")} width="100%" />
       </View>
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? "headline" : "cardTitle"}
-        >
+      <View style={isTitleLong ? styles.stackedText : styles.text}>
+        <AppText role="heading" variant={isTitleLong ? "section" : "cardTitle"}>
           {title}
         </AppText>
         {anime.title !== title && (
@@ -83,5 +88,7 @@ const styles = StyleSheet.create({
   },
   posterShadow: { boxShadow: ART_SHADOW },
   text: { flex: 1, justifyContent: "flex-end", gap: SPACING.xs, paddingTop: TEXT_OFFSET },
+  stacked: { flexDirection: "column" },
+  stackedText: { gap: SPACING.xs },
   placeholderText: { gap: SPACING.md },
 });

@@ -11,6 +11,7 @@ type AnimeFactsProps = {
   facts: (string | number | null | undefined)[];
   variant?: "detail" | "caption";
   color?: ColorName;
+  numberOfLines?: number;
 };
 
 /** One line such as "★ 9.27 · 2023 · TV". Unknown values are left out. */
@@ -19,6 +20,7 @@ export function AnimeFacts({
   facts,
   variant = "detail",
   color = "textSecondary",
+  numberOfLines,
 }: AnimeFactsProps): ReactNode {
   const { t } = useTranslation();
   const { formatScore } = useFormatters();
@@ -30,6 +32,7 @@ export function AnimeFacts({
     <AppText
       variant={variant}
       color={color}
+      numberOfLines={numberOfLines}
       aria-label={joinDetails([
         scoreText && t("anime.spokenScore", { score: scoreText }),
         ...facts,

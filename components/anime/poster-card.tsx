@@ -23,7 +23,7 @@ export function PosterCard({ anime }: { anime: AnimeSnapshot }): ReactNode {
         <AppText variant="detailStrong" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
           {getDisplayTitle(anime)}
         </AppText>
-        <AnimeFacts variant="caption" score={anime.score} facts={[anime.type]} />
+        <AnimeFacts variant="caption" numberOfLines={1} score={anime.score} facts={[anime.type]} />
       </AppPressable>
       <BookmarkButton anime={anime} placement="poster" />
     </View>

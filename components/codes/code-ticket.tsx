@@ -9,6 +9,9 @@ import { COLORS, FIXED_COLORS, RADII, SPACING, type ColorName } from "@/constant
 import { ColorSchemeContext } from "@/hooks/use-theme";
 
 const MAX_TICKET_WIDTH = 368;
+const MIN_CODE_SIZE = 236;
+/** The header, the ticket's text and the button below it. */
+const HEIGHT_AROUND_CODE = 330;
 const QUIET_ZONE_MODULE_COUNT = 4;
 /** The width of the smallest possible code. Larger codes get a wider quiet zone than they need. */
 const MIN_MODULE_COUNT = 49;
@@ -26,6 +29,7 @@ export function CodeTicket({ link, text }: { link: string; text: TicketText }): 
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const width = Math.min(window.width - 2 * SPACING.lg, MAX_TICKET_WIDTH);
+  const codeSize = Math.min(width, Math.max(window.height - HEIGHT_AROUND_CODE, MIN_CODE_SIZE));
 
   return (
     <ColorSchemeContext value="light">
@@ -52,12 +56,17 @@ export function CodeTicket({ link, text }: { link: string; text: TicketText }): 
             strokeDasharray="6 4"
           />
         </Svg>
-        <View accessible role="img" aria-label={t("code.imageLabel", { name: text.title })}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("code.imageLabel", { name: text.title })}
+          style={styles.code}
+        >
           <QRCode
             value={link}
-            size={width}
+            size={codeSize}
             ecl="L"
-            quietZone={(width * QUIET_ZONE_MODULE_COUNT) / MIN_MODULE_COUNT}
+            quietZone={(codeSize * QUIET_ZONE_MODULE_COUNT) / MIN_MODULE_COUNT}
             color={FIXED_COLORS.qrModule}
             backgroundColor={FIXED_COLORS.qrBackground}
           />
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.largeCard,
     backgroundColor: FIXED_COLORS.qrBackground,
   },
+  code: { alignSelf: "center" },
   heading: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.xl },
   caption: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 });

@@ -10,10 +10,12 @@ import { Poster } from "@/components/ui/poster";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
 import { useIsScrolled } from "@/hooks/use-is-scrolled";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { getCoverTitle } from "@/model/party-titles";
 import type { Invitation } from "@/model/party.model";
 
-const BACKDROP_HEIGHT = 168;
+/** Below the header, to the bottom of the posters. */
+const BACKDROP_HEIGHTS = { regular: 168, short: 108 };
 
 type PartyScreenProps = Pick<ArtHeaderProps, "backButtonKind" | "renderActions"> & {
   party: Invitation;
@@ -29,6 +31,7 @@ export function PartyScreen({
   ...headerProps
 }: PartyScreenProps): ReactNode {
   const headerHeight = useHeaderHeight();
+  const backdropHeight = BACKDROP_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
   const { isScrolled, handleScroll } = useIsScrolled();
 
   return (
@@ -38,7 +41,7 @@ export function PartyScreen({
         onScroll={handleScroll}
         contentContainerStyle={{ paddingTop: headerHeight }}
       >
-        <Backdrop source={getCoverTitle(party)} height={headerHeight + BACKDROP_HEIGHT} />
+        <Backdrop source={getCoverTitle(party)} height={headerHeight + backdropHeight} />
         <CardFan>
           {party.titles.map((title, index) => (
             <Poster key={index} source={title} width="100%" />

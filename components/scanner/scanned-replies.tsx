@@ -1,23 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { ReplyRow } from "@/components/scanner/reply-row";
 import { AppText } from "@/components/ui/app-text";
 import { RowGroup } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
-import { RADII } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { NewReply } from "@/model/scan.model";
 import { describeRsvpCounts } from "@/utils/party-text";
-
-const MAX_HEIGHT_RATIO = 0.19;
 
 type ScannedRepliesProps = { replies: NewReply[]; latestReply: NewReply };
 
 export function ScannedReplies({ replies, latestReply }: ScannedRepliesProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { guest, party } = latestReply;
   useAnnouncement(t(`rsvp.sentence.${guest.rsvp}`, { name: guest.name }));
 
@@ -30,13 +26,12 @@ export function ScannedReplies({ replies, latestReply }: ScannedRepliesProps): R
         title={t("scan.replyCount", { count: replies.length })}
         detail={describeRsvpCounts(t, party.guests)}
       />
-      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_RATIO, borderRadius: RADII.card }}>
-        <RowGroup>
-          {replies.map((reply) => (
-            <ReplyRow key={reply.guest.id} reply={reply} />
-          ))}
-        </RowGroup>
-      </ScrollView>
+
+      <RowGroup>
+        {replies.map((reply) => (
+          <ReplyRow key={reply.guest.id} reply={reply} />
+        ))}
+      </RowGroup>
     </View>
   );
 }

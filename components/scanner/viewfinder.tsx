@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   frame: {
     flex: 1,
     maxHeight: FRAME_SIZE,
-    width: FRAME_SIZE,
+    aspectRatio: 1,
     borderWidth: 4,
     borderColor: COLORS.dark.textPrimary,
     borderRadius: RADII.sheet,

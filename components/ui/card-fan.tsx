@@ -3,13 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { layoutStyles } from "@/components/ui/layout-styles";
 import { ART_SHADOW, POSTER_ASPECT_RATIO, RADII } from "@/constants/theme";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 /** Draws up to three poster-shaped children: in front, behind on the left, behind on the right. */
 export function CardFan({ children }: { children: ReactNode }): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const [frontCard, leftCard, rightCard] = Children.toArray(children);
   const isPair = leftCard !== undefined && rightCard === undefined;
   return (
-    <View aria-hidden style={layoutStyles.centered}>
+    <View aria-hidden style={[layoutStyles.centered, isShortWindow && styles.smallFan]}>
       {leftCard && (
         <View style={[styles.card, isPair ? styles.pairBack : styles.left]}>{leftCard}</View>
       )}
@@ -20,6 +22,8 @@ export function CardFan({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A transform does not change the layout, so the margin takes up the freed height.
+  smallFan: { marginVertical: -30, transform: [{ scale: 0.6 }] },
   card: {
     width: 108,
     aspectRatio: POSTER_ASPECT_RATIO,

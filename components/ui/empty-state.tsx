@@ -9,6 +9,7 @@ import { layoutStyles } from "@/components/ui/layout-styles";
 import { ILLUSTRATION_GRADIENTS, RADII, SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useContentPadding } from "@/hooks/use-content-padding";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 type EmptyStateProps = {
   icon: IconName;
@@ -21,13 +22,14 @@ type EmptyStateProps = {
 /** Fills the rest of a screen when there is nothing to show, or when showing it failed. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const contentPadding = useContentPadding();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(title);
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, contentPadding]}
+      contentContainerStyle={[styles.content, isShortWindow && styles.shortContent, contentPadding]}
     >
       <CardFan>
         <IllustrationCard position="center" icon={icon} />
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingTop: SPACING.lg,
   },
+  shortContent: { gap: SPACING.md, paddingTop: SPACING.xs },
   text: { width: "100%", maxWidth: 320, gap: SPACING.sm },
   actions: { width: "100%", maxWidth: 250, gap: SPACING.sm },
   card: { flex: 1, borderRadius: RADII.poster },

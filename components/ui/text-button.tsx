@@ -3,7 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
-import { SIZES } from "@/constants/theme";
+import { SIZES, SPACING } from "@/constants/theme";
+
+/** Widens the shortest label to a full touch target, while the text stays aligned with its column. */
+const HORIZONTAL_HIT_SLOP = { left: SPACING.sm, right: SPACING.sm };
 
 type TextButtonProps = { label: string; accessibleName?: string; onPress: () => void };
 
@@ -12,6 +15,7 @@ export function TextButton({ label, accessibleName, onPress }: TextButtonProps):
     <AppPressable
       aria-label={accessibleName ?? label}
       onPress={() => onPress()}
+      hitSlop={HORIZONTAL_HIT_SLOP}
       style={styles.button}
     >
       <AppText variant="link" color="accentText">
@@ -24,8 +28,7 @@ export function TextButton({ label, accessibleName, onPress }: TextButtonProps):
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.touchTarget,
-    minWidth: SIZES.touchTarget,
-    alignItems: "flex-end",
+
     justifyContent: "center",
   },
 });
