@@ -27,7 +27,8 @@ function createScreenProject(platform) {
       ],
     },
     // Node stops running immediates once its real `clearImmediate` is given a fake one.
-    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
+    // p-queue starts each database task with `queueMicrotask`.
+    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate", "queueMicrotask"] },
     moduleNameMapper: {
       ...commonConfig.moduleNameMapper,
       // Metro reads this source. The CommonJS build that Jest would pick loses its worklets.
@@ -35,7 +36,11 @@ function createScreenProject(platform) {
         "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     resolver: "<rootDir>/test/support/resolver.js",
-    setupFilesAfterEnv: ["<rootDir>/test/support/mock-native-modules.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/support/clear-pending-timeouts.ts",
+      "<rootDir>/test/support/fail-on-console.ts",
+      "<rootDir>/test/support/mock-native-modules.ts",
+    ],
     transformIgnorePatterns: [
       packagePattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES}|`),
       ...otherPatterns,

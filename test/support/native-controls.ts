@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 // Native controls have no role in Jest, so these functions find their host elements by props.
