@@ -1,4 +1,5 @@
 import { act, configure } from "@testing-library/react-native";
+import linkingModule from "expo-linking/build/ExpoLinking";
 import { renderRouter } from "expo-router/testing-library";
 import { I18nextProvider } from "react-i18next";
 import { Linking } from "react-native";
@@ -11,12 +12,9 @@ import { i18n } from "@/utils/i18n";
 // The first render of a screen also compiles its lazily required modules.
 configure({ asyncUtilTimeout: 20_000 });
 
-// The router copies expo-linking's exports on first use, so the spy must precede any render.
-const getLinkingUrlSpy = jest.spyOn(jest.requireMock("expo-linking"), "getLinkingURL");
-
 /** The router reads the launch link from expo-linking on iOS, and from `Linking` on Android. */
 function mockLaunchLink(link) {
-  getLinkingUrlSpy.mockReturnValue(link);
+  linkingModule.getLinkingURL = () => link;
   Linking.getInitialURL.mockResolvedValue(link);
 }
 

@@ -10,6 +10,7 @@ import {
   openAsHost,
   pickStart,
   pressButtonTwice,
+  readPickerDate,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
 import { pressButton } from "@/test/support/native-controls";
@@ -92,6 +93,12 @@ describe("validation", () => {
 });
 
 describe("the schedule", () => {
+  test("shows the stored start in the platform's picker", async () => {
+    await openAsHost(EDITOR_URL);
+
+    expect(await readPickerDate()).toEqual(new Date("2027-03-12T19:00:00"));
+  });
+
   test("stores the picked local start in UTC, without seconds", async () => {
     const phone = await openAsHost(EDITOR_URL);
     await pickStart("2027-03-20T20:30:45");

@@ -70,6 +70,13 @@ export async function pickStart(localTime) {
   await pressButton(/^Time, /);
 }
 
+/** Returns the date that the platform's picker shows. Android's dialog is opened and dismissed. */
+export async function readPickerDate() {
+  if (Platform.OS === "ios") return new Date(screen.getByLabelText("Starts").props.date);
+  await pressButton(/^Date, /);
+  return new Date(NativeModules.RNCDatePicker.open.mock.lastCall[0].value);
+}
+
 export async function addTypedTitle(title) {
   await pressButton(/^Add titles/);
   await enterText("Search or type a title", title);
