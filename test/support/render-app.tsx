@@ -1,5 +1,4 @@
 import { act, configure } from "@testing-library/react-native";
-import linkingModule from "expo-linking/build/ExpoLinking";
 import { renderRouter } from "expo-router/testing-library";
 import { I18nextProvider } from "react-i18next";
 import { Linking } from "react-native";
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { NATIVE_CONTROLS } from "@/components/native/native-controls";
 import { ServicesContext } from "@/hooks/use-services";
+import linkingModule from "@/node_modules/expo-linking/build/ExpoLinking";
 import { i18n } from "@/utils/i18n";
 
 // The first render of a screen also compiles its lazily required modules.
