@@ -6,8 +6,7 @@ import {
   AnimePartyEditorScreen,
   PartyEditorScreen,
 } from "@/components/party-editor/party-editor-screen";
-
-type EditorParameters = { partyId?: string; previousPartyId?: string; malId?: string };
+import type { EditorParameters } from "@/hooks/parties/use-party-navigation";
 
 export default function PartyEditorRoute(): ReactNode {
   const { partyId, previousPartyId, malId } = useLocalSearchParams<EditorParameters>();

@@ -11,7 +11,7 @@ import { createJikanClient, type JikanClient } from "@/services/jikan/jikan-clie
 import type { Services } from "@/services/services.model";
 import { openStores, type Stores } from "@/store/stores";
 
-const SAMPLE_DURATION_MIN = 180;
+const SAMPLE_DURATION_MINUTES = 180;
 
 /** Adds the samples through the app's own actions, then restarts the app so that it reads them. */
 export async function loadSampleData(services: Services): Promise<void> {
@@ -42,7 +42,7 @@ async function buildDetails(client: JikanClient, sample: SampleParty): Promise<P
   return {
     name: sample.name,
     startsAt: setHours(addDays(startOfToday(), sample.dayOffset), sample.startHour).toISOString(),
-    durationMin: SAMPLE_DURATION_MIN,
+    durationMin: SAMPLE_DURATION_MINUTES,
     locationLabel: sample.locationLabel,
     addressNote: sample.addressNote ?? "",
     titles: await Promise.all(titles),

@@ -18,7 +18,7 @@ export function useDeviceFormatters(): Formatters {
     locale: languageTag,
     timeZone: timeZone ?? undefined,
     uses24HourClock: uses24hourClock,
-    currentYear: getNow().getFullYear(),
+    getNow,
     t,
   });
 }

@@ -22,18 +22,23 @@ export function useToasts(): Toasts {
     },
 
     offerUndo(name, restoreItem) {
-      function undoRemoval(): void {
-        restoreItem().catch(() =>
-          showToast({
-            message: t("common.undoFailed", { name }),
-            action: { label: t("common.retry"), onPress: undoRemoval },
-          }),
-        );
+      function offerRetry(retryTask: () => void): void {
+        showToast({
+          message: t("common.undoFailed", { name }),
+          action: { label: t("common.retry"), onPress: retryTask },
+        });
       }
       showToast({
         message: t("common.removed", { name }),
-        action: { label: t("common.undo"), onPress: undoRemoval },
+        action: { label: t("common.undo"), onPress: () => runWithRetry(restoreItem, offerRetry) },
       });
     },
   };
+}
+
+function runWithRetry(
+  runTask: () => Promise<unknown>,
+  offerRetry: (retryTask: () => void) => void,
+): void {
+  runTask().catch(() => offerRetry(() => runWithRetry(runTask, offerRetry)));
 }

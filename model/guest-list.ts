@@ -65,7 +65,7 @@ export function upsertGuest(party: HostedParty, guest: Guest): HostedParty {
 }
 
 /** Appends the first free numeric suffix, and shortens `name` to stay within the length limit. */
-export function findFreeGuestName(guests: Guest[], name: string): string {
+export function createUniqueGuestName(guests: Guest[], name: string): string {
   const baseName = collapseWhitespace(name);
   for (let suffixNumber = 2; ; suffixNumber += 1) {
     const suffix = ` ${suffixNumber}`;

@@ -9,7 +9,7 @@ import { cleanPartyDetails, validateParty } from "@/model/party-validation";
 import type { Guest, HostedParty, PartyDetails, PartyTitle } from "@/model/party.model";
 
 const DEFAULT_START_HOUR = 19;
-const DEFAULT_DURATION_MIN = 180;
+const DEFAULT_DURATION_MINUTES = 180;
 
 export type AddTitleError = "duplicate" | "tooMany" | "codeTooLarge";
 
@@ -17,7 +17,7 @@ export function createBlankDetails(now: Date, titles: PartyTitle[]): PartyDetail
   return {
     name: "",
     startsAt: setHours(startOfDay(addDays(now, 1)), DEFAULT_START_HOUR).toISOString(),
-    durationMin: DEFAULT_DURATION_MIN,
+    durationMin: DEFAULT_DURATION_MINUTES,
     locationLabel: "",
     addressNote: "",
     titles,

@@ -1,6 +1,6 @@
 import {
   createGuest,
-  findFreeGuestName,
+  createUniqueGuestName,
   findGuestByDevice,
   findGuestByName,
   isGuestListFull,
@@ -34,16 +34,16 @@ export function evaluateRsvpCode(payload: RsvpPayload, context: ScanContext): Sc
     return recordReply(party, nameMatch, payload);
   }
 
-  const freeName = findFreeGuestName(party.guests, payload.name);
+  const uniqueName = createUniqueGuestName(party.guests, payload.name);
   if (context.conflictResolution === "addGuest") {
-    return recordNewGuest(party, freeName, payload, context);
+    return recordNewGuest(party, uniqueName, payload, context);
   }
   return {
     kind: "nameConflict",
     party,
     guest: nameMatch,
     reply: payload.rsvp,
-    freeName: isGuestListFull(party.guests) ? null : freeName,
+    uniqueName: isGuestListFull(party.guests) ? null : uniqueName,
   };
 }
 

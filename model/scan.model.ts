@@ -30,7 +30,7 @@ export type NameConflict = {
   guest: Guest;
   reply: Reply;
   /** `null` when the guest list is full. */
-  freeName: string | null;
+  uniqueName: string | null;
 };
 
 export type NewReply = {

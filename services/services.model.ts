@@ -22,9 +22,9 @@ export type SpeechListeners = {
 };
 
 export type SpeechSession = {
-  /** Ends the session with what has been heard. */
+  /** Ends the session with the current transcript. */
   stop: () => void;
-  /** Ends the session and discards what has been heard. */
+  /** Ends the session and discards the current transcript. */
   abort: () => void;
 };
 

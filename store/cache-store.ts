@@ -23,6 +23,8 @@ export type CacheState = {
   /** The latest snapshot of each anime in `entries`. */
   snapshotsById: Record<number, AnimeSnapshot>;
   isOffline: boolean;
+  /** Increases when the cache is cleared, which makes the active screen load again. */
+  resetCount: number;
 };
 
 /** `isForced` sends the request even when the entry is fresh or the phone reports no network. */
@@ -56,6 +58,7 @@ export function createCacheStore(
     entries: {},
     snapshotsById: {},
     isOffline: false,
+    resetCount: 0,
   }));
   const loadTasks = createSharedTasks();
 
@@ -155,7 +158,11 @@ export function createCacheStore(
 
     resetState() {
       loadTasks.abortAllTasks();
-      state.setState({ entries: {}, snapshotsById: {} });
+      state.setState(({ resetCount }) => ({
+        entries: {},
+        snapshotsById: {},
+        resetCount: resetCount + 1,
+      }));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { changeMyReply, createJoinedParty, getNextSeq, type MyReply } from "@/model/joined-party";
+import { changeMyReply, createJoinedParty, type MyReply } from "@/model/joined-party";
 import { completeTitles } from "@/model/party-titles";
 import type { Invitation, PartyTitle } from "@/model/party.model";
 import type { Services } from "@/services/services.model";
@@ -16,24 +16,20 @@ export type JoinedPartyActions = {
 export function createJoinedPartyActions(
   collection: PartyCollection,
   { getNow }: Services,
-  preferences: PreferencesStore,
+  { getNextSeq }: PreferencesStore,
 ): JoinedPartyActions {
-  function createSeq(): number {
-    return getNextSeq(preferences.state.getState().lastSeq, getNow());
-  }
-
   return {
     joinParty: (invitation, reply) =>
       collection.runAction(async (parties, commitParty) => {
         if (parties.has(invitation.id)) return;
-        await commitParty(createJoinedParty(invitation, reply, createSeq(), getNow()));
+        await commitParty(createJoinedParty(invitation, reply, getNextSeq(), getNow()));
       }),
 
     changeReply: (partyId, change) =>
       collection.runAction(async (parties, commitParty) => {
         const party = parties.get(partyId);
         if (party?.role !== "guest") throw new Error(`partyId ${partyId} is not a joined party`);
-        await commitParty(changeMyReply(party, change, createSeq()));
+        await commitParty(changeMyReply(party, change, getNextSeq()));
       }),
 
     completePartyTitle: (partyId, source) =>

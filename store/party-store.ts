@@ -6,7 +6,7 @@ import type { PreferencesStore } from "@/store/preferences-store";
 import { createScanActions, type ScanActions } from "@/store/scan-actions";
 import type { StoreDependencies } from "@/store/store.model";
 
-/** A broken rule resolves to an error value. A failed write rejects and changes nothing. */
+/** A validation failure resolves to an error value. A failed write rejects and changes nothing. */
 export type PartyStore = Omit<PartyCollection, "runAction"> &
   HostActions &
   GuestListActions &

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { getNextSeq } from "@/model/joined-party";
 import { DEFAULT_PREFERENCES, type Preferences } from "@/model/preferences.model";
 import { addRecentSearch } from "@/model/search-query";
 import { runTransaction } from "@/services/database/database";
@@ -10,6 +11,8 @@ export type PreferencesStore = {
   state: StoreApi<Preferences>;
   updatePreferences: (update: Partial<Preferences>) => Promise<void>;
   recordSearch: (input: string) => Promise<void>;
+  /** The `seq` for the next RSVP code from this installation. */
+  getNextSeq: () => number;
   resetState: () => void;
 };
 
@@ -38,6 +41,7 @@ export function createPreferencesStore(
       commitUpdate(({ recentSearches }) => ({
         recentSearches: addRecentSearch(recentSearches, input),
       })),
+    getNextSeq: () => getNextSeq(state.getState().lastSeq, services.getNow()),
     resetState: () => state.setState(createDefaults()),
   };
 }

@@ -1,4 +1,3 @@
-import { getNextSeq } from "@/model/joined-party";
 import type { Party } from "@/model/party.model";
 import { evaluateScan } from "@/model/scan";
 import type { ConflictResolution, ScanContext, ScanResult } from "@/model/scan.model";
@@ -20,7 +19,7 @@ export function createScanActions(
 ): ScanActions {
   function createContext(parties: ReadonlyMap<string, Party>): ScanContext {
     const now = services.getNow();
-    const nextSeq = getNextSeq(preferences.state.getState().lastSeq, now);
+    const nextSeq = preferences.getNextSeq();
     return { parties, now, nextSeq, newGuestId: services.createId() };
   }
 

@@ -4,13 +4,13 @@ import type { Invitation, PartyRole } from "@/model/party.model";
 
 const TOAST_DURATION_MS = 5000;
 
-type Toast = {
+export type Toast = {
   id: number;
   message: string;
   action?: { label: string; onPress: () => void };
 };
 
-/** What screens share and a restart forgets. */
+/** UI state that screens share. It is not persisted. */
 export type UiState = {
   toasts: Toast[];
   /** The selected segment of the Parties tab. */

@@ -14,8 +14,8 @@ export type WatchlistState = {
   /** Updated in place, so one change costs the same at any size. Select an item, not the map. */
   itemsById: ReadonlyMap<number, WatchlistItem>;
   /**
-   * What lists sort and filter. A progress change leaves it as it is, so a row keeps its index
-   * and stays under a status filter until `relistItems`.
+   * The input of `sortItems` and `filterItems`. A progress change leaves it as it is, so a row
+   * keeps its index and stays under a status filter until `relistItems`.
    */
   listedItems: WatchlistItem[];
 };

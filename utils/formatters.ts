@@ -31,7 +31,7 @@ type FormatterSettings = {
   timeZone?: string;
   /** `null` leaves the choice to `locale`. */
   uses24HourClock: boolean | null;
-  currentYear: number;
+  getNow: () => Date;
   t: TFunction;
 };
 
@@ -39,7 +39,7 @@ export function createFormatters({
   locale,
   timeZone,
   uses24HourClock,
-  currentYear,
+  getNow,
   t,
 }: FormatterSettings): Formatters {
   // Constructing an Intl formatter is slow on Hermes, so each one is reused.
@@ -58,7 +58,7 @@ export function createFormatters({
   return {
     formatDate(date, style) {
       const options = DATE_STYLES[style];
-      const needsYear = "day" in options && new Date(date).getFullYear() !== currentYear;
+      const needsYear = "day" in options && new Date(date).getFullYear() !== getNow().getFullYear();
       return applyDateFormat(date, needsYear ? { ...options, year: "numeric" } : options);
     },
 

@@ -29,6 +29,9 @@ export function describePartyErrors(
     locationLabel: describeTextError("locationLabel"),
     addressNote: describeTextError("addressNote"),
     startsAt: errors.startsAt && t("editor.startInPast"),
-    titles: errors.titles && showsTitlesError ? t(`editor.titles.${errors.titles}`) : undefined,
+    titles:
+      errors.titles && showsTitlesError
+        ? t(`editor.titles.${errors.titles}`, PARTY_LIMITS.titleCount)
+        : undefined,
   };
 }

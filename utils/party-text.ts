@@ -39,6 +39,11 @@ export function describeSchedule(
   ]);
 }
 
+/** A club's weekly parties share one name, so only the date tells them apart. */
+export function describeNameAndDate({ formatDate }: Formatters, party: PartyDetails): string {
+  return joinDetails([party.name, formatDate(party.startsAt, "short")]);
+}
+
 export function describeEpisodeRange(t: TFunction, range: EpisodeRange | null): string | undefined {
   if (range === null) return undefined;
   return range.first === range.last

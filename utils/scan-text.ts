@@ -18,11 +18,11 @@ export function describePreviousRsvp(t: TFunction, { previousRsvp }: NewReply): 
 
 export function describeConflict(
   t: TFunction,
-  { guest, reply, freeName }: NameConflict,
+  { guest, reply, uniqueName }: NameConflict,
 ): Message & { actions: ConflictAction[] } {
   const actions: ConflictAction[] = [{ id: "samePerson", label: t("scan.conflict.samePerson") }];
-  if (freeName !== null)
-    actions.push({ id: "addGuest", label: t("scan.conflict.addGuest", { name: freeName }) });
+  if (uniqueName !== null)
+    actions.push({ id: "addGuest", label: t("scan.conflict.addGuest", { name: uniqueName }) });
 
   return {
     title: t("scan.conflict.title", { name: guest.name }),

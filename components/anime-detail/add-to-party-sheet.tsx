@@ -17,6 +17,7 @@ import { useAddToParty } from "@/hooks/parties/use-add-to-party";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { AnimeSnapshot } from "@/model/anime.model";
 import { getCoverTitle } from "@/model/party-titles";
+import { PARTY_LIMITS } from "@/model/party.model";
 import { describeSchedule } from "@/utils/party-text";
 
 export function AddToPartySheet({
@@ -59,7 +60,9 @@ function PartyOptions({ anime }: { anime: AnimeSnapshot }): ReactNode {
               title={party.name}
               titleColor={error && "textSecondary"}
               subtitle={
-                error ? t(`addToParty.error.${error}`) : describeSchedule(formatters, party)
+                error
+                  ? t(`addToParty.error.${error}`, PARTY_LIMITS.titleCount)
+                  : describeSchedule(formatters, party)
               }
               leading={<Poster source={getCoverTitle(party)} />}
               trailing={!error && <Icon name="add-circle-outline" color="accentText" />}

@@ -18,7 +18,7 @@ import { useFullBrightness } from "@/hooks/use-full-brightness";
 import { ColorSchemeContext } from "@/hooks/use-theme";
 import { getCoverTitle } from "@/model/party-titles";
 import type { HostedParty, JoinedParty, Party } from "@/model/party.model";
-import { describeSchedule } from "@/utils/party-text";
+import { describeNameAndDate, describeSchedule } from "@/utils/party-text";
 
 export function InvitationCodeScreen({ party }: { party: HostedParty }): ReactNode {
   const { t } = useTranslation();
@@ -41,11 +41,12 @@ export function ReplyCodeScreen({
   isLeaving: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { leaveParty } = useJoinedPartyActions(party);
   const text: TicketText = {
     overline: t("code.replyOverline"),
     title: t(`rsvp.sentence.${party.myRsvp}`, { name: party.myName }),
-    subtitle: party.name,
+    subtitle: describeNameAndDate(formatters, party),
     caption: t(party.myRsvp === "no" ? "code.declineCaption" : "code.replyCaption"),
   };
   return (

@@ -27,9 +27,9 @@ export type TicketText = {
 /** Black on white in both color schemes: scanners fail on an inverted code. */
 export function CodeTicket({ link, text }: { link: string; text: TicketText }): ReactNode {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
-  const width = Math.min(window.width - 2 * SPACING.lg, MAX_TICKET_WIDTH);
-  const codeSize = Math.min(width, Math.max(window.height - HEIGHT_AROUND_CODE, MIN_CODE_SIZE));
+  const windowSize = useWindowDimensions();
+  const width = Math.min(windowSize.width - 2 * SPACING.lg, MAX_TICKET_WIDTH);
+  const codeSize = Math.min(width, Math.max(windowSize.height - HEIGHT_AROUND_CODE, MIN_CODE_SIZE));
 
   return (
     <ColorSchemeContext value="light">

@@ -29,13 +29,13 @@ export function DiscoverSection({
 }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const items = list.data?.items;
   const hasItems = items !== undefined && items.length > 0;
   const isLoading = !items && !list.failure;
   const isCarousel = listKind === "trending";
   const width = isCarousel
-    ? Math.min(window.width - CAROUSEL_INSET, MAX_CAROUSEL_CARD_WIDTH)
+    ? Math.min(windowSize.width - CAROUSEL_INSET, MAX_CAROUSEL_CARD_WIDTH)
     : POSTER_CARD_WIDTH;
   // Each carousel card says "Trending" itself.
   const showsHeader = !isCarousel || (!hasItems && !isLoading);

@@ -10,6 +10,7 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { DateTimeFieldProps } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
+import { useToasts } from "@/hooks/use-toasts";
 
 const PICKER_MODES = ["date", "time"] as const;
 
@@ -18,6 +19,7 @@ export function NativeDateTimeField({ value, onChange }: DateTimeFieldProps): Re
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, formatTime } = useFormatters();
+  const { showMessage } = useToasts();
   const [{ uses24hourClock }] = useCalendars();
   const valueTexts = { date: formatDate(value, "short"), time: formatTime(value) };
 
@@ -27,6 +29,7 @@ export function NativeDateTimeField({ value, onChange }: DateTimeFieldProps): Re
       value,
       is24Hour: uses24hourClock ?? undefined,
       onValueChange: (_, date) => onChange(date),
+      onError: () => showMessage(t("editor.pickerFailed")),
     });
   }
 

@@ -47,6 +47,7 @@ export function TabControls({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexWrap: "wrap",
+    alignContent: "center",
     minHeight: SIZES.touchTarget + 2 * SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

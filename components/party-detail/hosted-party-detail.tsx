@@ -46,7 +46,9 @@ export function HostedPartyDetail({ party }: { party: HostedParty }): ReactNode 
   ];
 
   return (
+    // A new key scrolls back to the top, where a change is explained.
     <PartyScreen
+      key={party.revision}
       party={party}
       overline={describeTiming(t, party, now)}
       renderActions={(variant) => (

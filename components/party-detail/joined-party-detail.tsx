@@ -35,7 +35,9 @@ export function JoinedPartyDetail({ party }: { party: JoinedParty }): ReactNode 
   const menuItems = [{ label: t("joined.leave"), onSelect: confirmLeaving, isDestructive: true }];
 
   return (
+    // A new key scrolls back to the top, where an update is explained.
     <PartyScreen
+      key={party.revision}
       party={party}
       overline={describeTiming(t, party, now)}
       renderActions={(variant) => <OverflowMenu items={menuItems} variant={variant} />}

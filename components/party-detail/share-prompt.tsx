@@ -8,14 +8,10 @@ import type { HostedParty } from "@/model/party.model";
 
 type SharePromptProps = { party: HostedParty; onShowCode: () => void; onDismiss: () => void };
 
+/** Sending leaves the prompt up, because Android does not report whether anything was sent. */
 export function SharePrompt({ party, onShowCode, onDismiss }: SharePromptProps): ReactNode {
   const { t } = useTranslation();
   const { sendCode } = usePartyCode(party);
-
-  function sendNewCode(): void {
-    sendCode();
-    onDismiss();
-  }
 
   return (
     <Notice
@@ -27,7 +23,7 @@ export function SharePrompt({ party, onShowCode, onDismiss }: SharePromptProps):
     >
       <NoticeActions>
         <TextButton label={t("host.sharePrompt.show")} onPress={onShowCode} />
-        <TextButton label={t("host.sharePrompt.send")} onPress={sendNewCode} />
+        <TextButton label={t("host.sharePrompt.send")} onPress={sendCode} />
       </NoticeActions>
     </Notice>
   );

@@ -10,7 +10,7 @@ import { Card, RowGroup } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
-import { useKnownAnime } from "@/hooks/anime/use-known-anime";
+import { useLocalSnapshot } from "@/hooks/anime/use-local-snapshot";
 import {
   usePartyEditor,
   type EditorSource,
@@ -75,7 +75,7 @@ export function PartyEditorScreen({ source }: { source: EditorSource }): ReactNo
 
 /** A new party that starts with the anime whose detail screen opened the editor. */
 export function AnimePartyEditorScreen({ malId }: { malId: number }): ReactNode {
-  const anime = useKnownAnime(malId);
+  const anime = useLocalSnapshot(malId);
   return (
     <PartyEditorScreen source={{ mode: "new", titles: anime ? [createPartyTitle(anime)] : [] }} />
   );

@@ -15,7 +15,7 @@ import { useServices } from "@/hooks/use-services";
 import { getPartyEnd } from "@/model/party-state";
 import { PARTY_LIMITS } from "@/model/party.model";
 
-const DURATION_STEP_MIN = 30;
+const DURATION_STEP_MINUTES = 30;
 
 export function ScheduleFields({ editor }: { editor: PartyEditor }): ReactNode {
   const { t } = useTranslation();
@@ -51,8 +51,8 @@ export function ScheduleFields({ editor }: { editor: PartyEditor }): ReactNode {
           <IconButton
             icon="remove"
             label={t("editor.shorter")}
-            disabled={details.durationMin - DURATION_STEP_MIN < PARTY_LIMITS.durationMin.min}
-            onPress={() => setDuration(details.durationMin - DURATION_STEP_MIN)}
+            disabled={details.durationMin - DURATION_STEP_MINUTES < PARTY_LIMITS.durationMin.min}
+            onPress={() => setDuration(details.durationMin - DURATION_STEP_MINUTES)}
           />
           <AppText variant="rowTitle" isCentered style={styles.duration}>
             {formatDuration(details.durationMin)}
@@ -60,8 +60,8 @@ export function ScheduleFields({ editor }: { editor: PartyEditor }): ReactNode {
           <IconButton
             icon="add"
             label={t("editor.longer")}
-            disabled={details.durationMin + DURATION_STEP_MIN > PARTY_LIMITS.durationMin.max}
-            onPress={() => setDuration(details.durationMin + DURATION_STEP_MIN)}
+            disabled={details.durationMin + DURATION_STEP_MINUTES > PARTY_LIMITS.durationMin.max}
+            onPress={() => setDuration(details.durationMin + DURATION_STEP_MINUTES)}
           />
         </View>
       </View>

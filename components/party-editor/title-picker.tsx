@@ -46,7 +46,7 @@ export function TitlePicker({
             </View>
             <SearchField label={t("picker.searchLabel")} value={text} onChangeText={setText} />
             {titles.length >= max && (
-              <Notice tone="warning" icon="info-outline" title={t("picker.full")} />
+              <Notice tone="warning" icon="info-outline" title={t("picker.full", { max })} />
             )}
           </View>
           <TitleOptionList text={text} titles={titles} onToggle={onToggle} />

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/app-text";
 import { Notice, NoticeActions } from "@/components/ui/notice";
 import { TextButton } from "@/components/ui/text-button";
 import type { ScanFeedback } from "@/hooks/scanner/use-scanner";
+import { useFormatters } from "@/hooks/use-formatters";
 import type { UnchangedScan } from "@/model/scan.model";
+import { describeNameAndDate } from "@/utils/party-text";
 import { describeRejection } from "@/utils/scan-text";
 
 type ScanNoticeProps = { feedback: ScanFeedback; onRetry: (text: string) => void };
@@ -28,11 +31,19 @@ export function ScanNotice({ feedback, onRetry }: ScanNoticeProps): ReactNode {
 
 export function UnchangedScanNotice({ result }: { result: UnchangedScan }): ReactNode {
   const { t } = useTranslation();
-  const message =
-    result.kind === "alreadyRecorded"
-      ? t(`rsvp.sentence.${result.guest.rsvp}`, { name: result.guest.name })
-      : result.party.name;
+  const formatters = useFormatters();
   return (
-    <Notice tone="accent" icon="info-outline" title={t(`scan.${result.kind}`)} message={message} />
+    <Notice
+      tone="accent"
+      icon="info-outline"
+      title={t(`scan.${result.kind}`)}
+      message={describeNameAndDate(formatters, result.party)}
+    >
+      {result.kind === "alreadyRecorded" && (
+        <AppText variant="detail">
+          {t(`rsvp.sentence.${result.guest.rsvp}`, { name: result.guest.name })}
+        </AppText>
+      )}
+    </Notice>
   );
 }

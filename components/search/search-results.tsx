@@ -15,6 +15,7 @@ import { ScreenList } from "@/components/ui/screen-list";
 import { RowsSkeleton } from "@/components/ui/skeleton";
 import { useOpenAnime } from "@/hooks/anime/use-open-anime";
 import type { PagedState } from "@/hooks/anime/use-paged-resource";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { getDisplayTitle, getPosterSource } from "@/model/anime";
 import type { AnimeSnapshot } from "@/model/anime.model";
 import { collapseWhitespace, truncateText } from "@/model/text";
@@ -38,6 +39,7 @@ export function SearchResults({
   const { t } = useTranslation();
   const openAnime = useOpenAnime();
   const { items, failure } = results;
+  useAnnouncement(items.length > 0 ? t("search.resultCount", { count: items.length }) : undefined);
 
   function openResult(malId: number): void {
     Keyboard.dismiss();

@@ -39,6 +39,7 @@ export function Button({
     <AppPressable
       aria-label={label}
       aria-busy={isBusy}
+      aria-selected={variant === "selected"}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { TRANSITION_DURATION_MS } from "@/constants/theme";
 
-type RemoteImageProps = Pick<ImageProps, "blurRadius" | "contentPosition"> & { url: string | null };
+type RemoteImageProps = Pick<ImageProps, "blurRadius"> & { url: string | null };
 
 /** Covers its parent, whose own content is the placeholder until the image has loaded. */
 export function RemoteImage({ url, ...imageProps }: RemoteImageProps): ReactNode {

@@ -18,7 +18,7 @@ export function SectionHeader({ title, detail, action, onSeeAll }: SectionHeader
   const { t } = useTranslation();
   return (
     <View style={[layoutStyles.row, styles.header]}>
-      <AppText role="heading" variant="section" style={layoutStyles.fill}>
+      <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
       {detail !== undefined && (
@@ -39,5 +39,6 @@ export function SectionHeader({ title, detail, action, onSeeAll }: SectionHeader
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: SIZES.touchTarget },
+  header: { flexWrap: "wrap", alignContent: "center", rowGap: 0, minHeight: SIZES.touchTarget },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,10 +5,12 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { SPACING, type ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 type Statistic = { value: string; label: string; color?: ColorName; icon?: IconName };
 
 export function StatisticsCard({ statistics }: { statistics: Statistic[] }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       {statistics.map(({ value, label, color, icon }) => (
@@ -17,7 +19,7 @@ export function StatisticsCard({ statistics }: { statistics: Statistic[] }): Rea
           accessible
           role="group"
           aria-label={`${value}, ${label}`}
-          style={styles.statistic}
+          style={[styles.statistic, isLargeText && styles.halfWidth]}
         >
           <View style={styles.value}>
             {icon && <Icon name={icon} color="warning" />}
@@ -35,13 +37,20 @@ export function StatisticsCard({ statistics }: { statistics: Statistic[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
   statistic: { flex: 1, alignItems: "center", gap: SPACING.xxs },
+  halfWidth: { minWidth: "50%" },
   value: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.xxs,
+    gap: SPACING.xs,
   },
 });

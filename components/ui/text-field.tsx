@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, type TextInput, type TextInputProps } from "reac
 import { AppText } from "@/components/ui/app-text";
 import { AppTextInput } from "@/components/ui/app-text-input";
 import { InlineError } from "@/components/ui/inline-error";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
 export type TextFieldProps = TextInputProps & {

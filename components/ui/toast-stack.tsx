@@ -18,7 +18,7 @@ import {
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useStores } from "@/hooks/use-stores";
 import { ColorSchemeContext } from "@/hooks/use-theme";
-import { useUiState } from "@/hooks/use-ui-state";
+import { useUiState, type Toast } from "@/hooks/use-ui-state";
 
 /** Every screen has one, so toasts sit above a native tab bar. Only the focused one draws. */
 export function ToastStack({ bottomInset }: { bottomInset: number }): ReactNode {
@@ -42,13 +42,7 @@ export function ToastStack({ bottomInset }: { bottomInset: number }): ReactNode 
   );
 }
 
-type ToastRowProps = {
-  id: number;
-  message: string;
-  action?: { label: string; onPress: () => void };
-};
-
-function ToastRow({ id, message, action }: ToastRowProps): ReactNode {
+function ToastRow({ id, message, action }: Toast): ReactNode {
   const { dismissToast } = useStores().ui;
   useAnnouncement(action ? `${message}. ${action.label}` : message);
 

@@ -64,7 +64,7 @@ export function WatchlistContent(): ReactNode {
       {watchlist.visibleItems.length > 0 ? (
         // A new key returns the list to its top.
         <SavedAnimeList
-          key={`${watchlist.filter}:${watchlist.order}`}
+          key={`${watchlist.filter}:${watchlist.order}:${watchlist.query !== ""}`}
           items={watchlist.visibleItems}
         />
       ) : (

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useKnownAnime } from "@/hooks/anime/use-known-anime";
+import { useLocalSnapshot } from "@/hooks/anime/use-local-snapshot";
 import { useResource } from "@/hooks/anime/use-resource";
 import { useStores } from "@/hooks/use-stores";
 import type { AnimeSnapshot, RequestFailure } from "@/model/anime.model";
@@ -17,7 +17,7 @@ export type AnimeDetail = {
 export function useAnimeDetail(malId: number): AnimeDetail {
   const { watchlist } = useStores();
   const { data, failure, reloadData } = useResource(getDetailResource(malId));
-  const knownAnime = useKnownAnime(malId);
+  const localSnapshot = useLocalSnapshot(malId);
 
   useEffect(() => {
     const write =
@@ -29,7 +29,7 @@ export function useAnimeDetail(malId: number): AnimeDetail {
   }, [data, failure, malId, watchlist]);
 
   return {
-    anime: data ?? knownAnime,
+    anime: data ?? localSnapshot,
     isLoading: !data && !failure,
     failure,
     reloadDetail: reloadData,

@@ -55,7 +55,7 @@ export function useAddToParty(anime: AnimeSnapshot): AddToParty {
     options,
     submitError,
     addToParty: (party) => submitOnce(() => writeTitle(party)),
-    startNewParty: () => closeSheet(() => openEditor({ malId: anime.malId })),
+    startNewParty: () => closeSheet(() => openEditor({ malId: String(anime.malId) })),
     retryLoad,
   };
 }

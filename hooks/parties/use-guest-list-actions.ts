@@ -6,7 +6,7 @@ import { useToasts } from "@/hooks/use-toasts";
 import type { Guest, Rsvp } from "@/model/party.model";
 import { describeGuestError } from "@/utils/party-text";
 
-type GuestListActions = {
+type GuestListHandlers = {
   /** Resolves to an error message when the name is refused. */
   addGuest: (name: string) => Promise<string | undefined>;
   renameGuest: (guestId: string, name: string) => Promise<string | undefined>;
@@ -14,7 +14,7 @@ type GuestListActions = {
   removeGuest: (guestId: string) => void;
 };
 
-export function useGuestListActions(partyId: string): GuestListActions {
+export function useGuestListActions(partyId: string): GuestListHandlers {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const { parties } = useStores();

@@ -7,14 +7,14 @@ import { useToasts } from "@/hooks/use-toasts";
 import { getPartyState } from "@/model/party-state";
 import type { HostedParty } from "@/model/party.model";
 
-type HostActions = {
+type HostHandlers = {
   confirmCancellation: () => Promise<void>;
   confirmDeletion: () => Promise<void>;
   restoreParty: () => void;
   dismissSharePrompt: () => void;
 };
 
-export function useHostActions(party: HostedParty): HostActions {
+export function useHostActions(party: HostedParty): HostHandlers {
   const { t } = useTranslation();
   const { showDialog, getNow } = useServices();
   const { parties } = useStores();

@@ -40,6 +40,7 @@ export function useJoinForm(invitation: Invitation): JoinForm {
     await parties.joinParty(invitation, { myName: name, myRsvp: reply });
     playHaptic("success");
     Keyboard.dismiss();
+    ui.setReplacedParty(null);
     // Closing the reply code leads to the party, and going back from there to the Joined list.
     ui.selectPartyListRole("guest");
     router.dismissTo("/parties");

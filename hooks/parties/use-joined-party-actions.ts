@@ -9,7 +9,7 @@ import { getPartyState } from "@/model/party-state";
 import type { JoinedParty, Reply } from "@/model/party.model";
 import { describeGuestNameError } from "@/utils/party-text";
 
-type JoinedPartyActions = {
+type JoinedPartyHandlers = {
   /** Stores the reply and shows its new code. */
   changeReply: (reply: Reply) => void;
   /** Resolves to an error message when the name is refused. */
@@ -18,7 +18,7 @@ type JoinedPartyActions = {
   leaveParty: () => void;
 };
 
-export function useJoinedPartyActions(party: JoinedParty): JoinedPartyActions {
+export function useJoinedPartyActions(party: JoinedParty): JoinedPartyHandlers {
   const { t } = useTranslation();
   const router = useRouter();
   const { showDialog, getNow } = useServices();
@@ -43,13 +43,13 @@ export function useJoinedPartyActions(party: JoinedParty): JoinedPartyActions {
   }
 
   async function confirmLeaving(): Promise<void> {
-    const takesReplies = getPartyState(party, getNow()) === "upcoming";
+    const acceptsReplies = getPartyState(party, getNow()) === "upcoming";
     const declineAction = { id: "decline", label: t("joined.leaveDialog.tellHost") };
     const leaveAction = { id: "leave", label: t("joined.leaveDialog.leave"), isDestructive: true };
     const choice = await showDialog({
       title: t("joined.leaveDialog.title"),
-      message: t(takesReplies ? "joined.leaveDialog.replyMessage" : "joined.leaveDialog.message"),
-      actions: takesReplies ? [leaveAction, declineAction] : [leaveAction],
+      message: t(acceptsReplies ? "joined.leaveDialog.replyMessage" : "joined.leaveDialog.message"),
+      actions: acceptsReplies ? [leaveAction, declineAction] : [leaveAction],
       cancelLabel: t("joined.leaveDialog.stay"),
     });
 

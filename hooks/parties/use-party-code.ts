@@ -9,7 +9,7 @@ import type { Party } from "@/model/party.model";
 import { encodeQrText } from "@/model/qr-codec";
 import { describeSchedule, describeTitles } from "@/utils/party-text";
 
-/** The code that this phone hands on: a host's invitation, or a guest's reply. */
+/** Encodes a hosted `party` as an invitation link, and a joined one as an RSVP link. */
 export function usePartyCode(party: Party): { link: string; sendCode: () => void } {
   const { t } = useTranslation();
   const formatters = useFormatters();

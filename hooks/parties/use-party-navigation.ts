@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 
-type EditorParameters = { partyId?: string; previousPartyId?: string; malId?: number };
+export type EditorParameters = { partyId?: string; previousPartyId?: string; malId?: string };
 
 type PartyNavigation = {
   openParty: (partyId: string) => void;

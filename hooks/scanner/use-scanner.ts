@@ -10,12 +10,14 @@ import { encodePayload } from "@/model/qr-codec";
 import type { NewReply, ScanResult, UnchangedScan } from "@/model/scan.model";
 import { describeConflict, describeRejection } from "@/utils/scan-text";
 
+const ACCEPTED_RESULT_KINDS: ScanResult["kind"][] = ["invitation", "partyUpdate", "newReply"];
+
 /** A result that leaves the camera open and adds no reply row. */
 export type ScanFeedback =
   UnchangedScan | Extract<ScanResult, { kind: "rejected" }> | { kind: "writeFailed"; text: string };
 
 export type Scanner = {
-  /** One per guest, newest first. */
+  /** One per guest of the latest reply's party, newest first. */
   replies: NewReply[];
   feedback: ScanFeedback | null;
   handleCameraText: (text: string) => void;
@@ -58,7 +60,7 @@ export function useScanner(): Scanner {
 
   function showResult(result: ScanResult): void {
     if (result.kind === "nameConflict") return;
-    playHaptic(result.kind === "rejected" ? "warning" : "success");
+    playHaptic(ACCEPTED_RESULT_KINDS.includes(result.kind) ? "success" : "warning");
 
     switch (result.kind) {
       case "invitation":
@@ -76,7 +78,9 @@ export function useScanner(): Scanner {
       case "newReply":
         setReplies((earlierReplies) => [
           result,
-          ...earlierReplies.filter(({ guest }) => guest.id !== result.guest.id),
+          ...earlierReplies.filter(
+            ({ party, guest }) => party.id === result.party.id && guest.id !== result.guest.id,
+          ),
         ]);
         break;
       default:
@@ -89,6 +93,7 @@ export function useScanner(): Scanner {
     try {
       showResult(await applyScan(text));
     } catch {
+      playHaptic("warning");
       setFeedback({ kind: "writeFailed", text });
     }
   }

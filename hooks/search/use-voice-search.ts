@@ -10,7 +10,7 @@ import type { SpeechSession } from "@/services/services.model";
 
 export type VoiceSearch = {
   isListening: boolean;
-  /** What has been heard so far. */
+  /** The interim transcript. */
   transcript: string;
   failure: SpeechFailure | null;
   startListening: () => Promise<void>;
@@ -20,7 +20,7 @@ export type VoiceSearch = {
 
 /** The microphone is on only while the screen is active. */
 export function useVoiceSearch(onTranscript: (transcript: string) => void): VoiceSearch {
-  const { speechRecognizer } = useServices();
+  const { speechRecognizer, playHaptic } = useServices();
   const navigation = useNavigation();
   const isActive = useIsActive();
   const sessionRef = useRef<SpeechSession>(null);
@@ -50,7 +50,10 @@ export function useVoiceSearch(onTranscript: (transcript: string) => void): Voic
     const accessFailure = await speechRecognizer.requestAccess().catch(() => "unknown" as const);
     if (!navigation.isFocused()) return;
     setFailure(accessFailure);
-    setIsListening(accessFailure === null);
+    if (accessFailure) return;
+    // A spoken cue would be picked up by the microphone.
+    playHaptic("selection");
+    setIsListening(true);
   }
 
   return {

@@ -18,7 +18,7 @@ export function useWatchlistActions(): WatchlistActions {
   const { watchlist } = useStores();
   const { offerUndo, reportFailure } = useToasts();
 
-  function confirmWrite(write: Promise<unknown>): Promise<void> {
+  function reportWriteResult(write: Promise<unknown>): Promise<void> {
     return reportFailure(write.then(() => playHaptic("selection")));
   }
 
@@ -28,10 +28,11 @@ export function useWatchlistActions(): WatchlistActions {
   }
 
   return {
-    addItem: (anime) => confirmWrite(watchlist.addItem(anime)),
-    removeItem: (malId) => confirmWrite(removeWithUndo(malId)),
-    cycleStatus: (malId) => confirmWrite(watchlist.cycleStatus(malId)),
-    incrementWatchedEpisodes: (malId) => confirmWrite(watchlist.incrementWatchedEpisodes(malId)),
+    addItem: (anime) => reportWriteResult(watchlist.addItem(anime)),
+    removeItem: (malId) => reportWriteResult(removeWithUndo(malId)),
+    cycleStatus: (malId) => reportWriteResult(watchlist.cycleStatus(malId)),
+    incrementWatchedEpisodes: (malId) =>
+      reportWriteResult(watchlist.incrementWatchedEpisodes(malId)),
   };
 }
 

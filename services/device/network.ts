@@ -9,7 +9,7 @@ export function watchNetwork(listener: (isOffline: boolean) => void): () => void
     listener(isConnected === false);
   }
 
-  // On iOS the read can time out after 5 s and then resolves as disconnected, so an event wins.
+  // A listener event takes precedence: on iOS the read can time out and resolve as disconnected.
   function reportInitialState(state: NetworkState): void {
     if (needsInitialState) reportState(state);
   }

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { removeDuplicates } from "@/model/anime";
 import type { Page } from "@/model/anime.model";
 import { fallBackToNull, parseValidItems } from "@/services/jikan/field-schemas";
 import { JikanError } from "@/services/jikan/jikan-error";
@@ -25,11 +26,8 @@ export function parseRecordPage<Item>(
   getId: (record: Item) => number,
 ): Page<Item> {
   const { data, pagination } = parseBody(listEnvelopeSchema, body);
-  const recordsById = new Map<number, Item>();
-  for (const record of parseValidItems(recordSchema, data)) {
-    if (!recordsById.has(getId(record))) recordsById.set(getId(record), record);
-  }
+  const items = removeDuplicates(parseValidItems(recordSchema, data), getId);
   // Jikan can set `has_next_page` past the last page, so an empty page ends the list.
   const hasNextPage = data.length > 0 && pagination?.has_next_page === true;
-  return { items: [...recordsById.values()], hasNextPage };
+  return { items, hasNextPage };
 }

@@ -1,7 +1,7 @@
 import {
   countRsvps,
   createGuest,
-  findFreeGuestName,
+  createUniqueGuestName,
   isReplyOutdated,
   normalizeGuestName,
   sortGuestsByName,
@@ -58,7 +58,7 @@ test.each([
   ["🎉".repeat(40), `${"🎉".repeat(38)} 2`, ["🎉".repeat(40)]],
   ["Sam".padStart(40), "Sam 2", ["Sam"]],
 ])("the first free name for %j is %j", (name, expectedName, listedNames) => {
-  expect(findFreeGuestName(buildNamedGuests(listedNames), name)).toBe(expectedName);
+  expect(createUniqueGuestName(buildNamedGuests(listedNames), name)).toBe(expectedName);
 });
 
 test.each([

@@ -100,7 +100,7 @@ describe("the name matches a guest with another deviceId", () => {
       kind: "nameConflict",
       guest: SAM,
       reply: "no",
-      freeName: "Sam 2",
+      uniqueName: "Sam 2",
     });
   });
 
@@ -120,7 +120,7 @@ describe("the name matches a guest with another deviceId", () => {
   test("a full list offers no free name", () => {
     expect(scanReply(FULL_LIST, otherPhone)).toMatchObject({
       kind: "nameConflict",
-      freeName: null,
+      uniqueName: null,
     });
   });
 

@@ -1,3 +1,4 @@
+import { NOW } from "@/test/support/builders";
 import { createFormatters } from "@/utils/formatters";
 import { i18n } from "@/utils/i18n";
 
@@ -6,7 +7,7 @@ export function buildFormatters(overrides = {}) {
     locale: "en-US",
     timeZone: "America/New_York",
     uses24HourClock: true,
-    currentYear: 2027,
+    getNow: () => NOW,
     t: i18n.t,
     ...overrides,
   });

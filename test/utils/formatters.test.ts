@@ -13,8 +13,8 @@ test.each([
   ["monthDay", {}, "Mar 12"],
   ["short", {}, "Fri, Mar 12"],
   ["long", {}, "Friday, March 12"],
-  ["short", { currentYear: 2026 }, "Fri, Mar 12, 2027"],
-  ["month", { currentYear: 2026 }, "Mar"],
+  ["short", { getNow: () => new Date("2026-12-30") }, "Fri, Mar 12, 2027"],
+  ["month", { getNow: () => new Date("2026-12-30") }, "Mar"],
 
   ["long", { locale: "de-DE" }, "Freitag, 12. März"],
 ])("the date style %s with %j gives %s", (style, settings, expectedText) => {

@@ -3,7 +3,11 @@ import { i18n } from "@/utils/i18n";
 import { describeConflict, describePreviousRsvp, describeRejection } from "@/utils/scan-text";
 
 const { t } = i18n;
-const CONFLICT = { guest: buildGuest({ name: "Sam", rsvp: "going" }), reply: "no", freeName: null };
+const CONFLICT = {
+  guest: buildGuest({ name: "Sam", rsvp: "going" }),
+  reply: "no",
+  uniqueName: null,
+};
 
 test.each([
   ["invalid", "This isn’t a party code"],
@@ -33,8 +37,8 @@ test("a name conflict states the stored reply and the scanned one", () => {
 test.each([
   ["Sam 2", ["Same person", "Add as Sam 2"]],
   [null, ["Same person"]],
-])("a name conflict with the free name %p offers %j", (freeName, expectedLabels) => {
-  const { actions } = describeConflict(t, { ...CONFLICT, freeName });
+])("a name conflict with the free name %p offers %j", (uniqueName, expectedLabels) => {
+  const { actions } = describeConflict(t, { ...CONFLICT, uniqueName });
 
   expect(actions.map(({ label }) => label)).toEqual(expectedLabels);
 });

@@ -7,7 +7,7 @@ import type { AnimeSnapshot } from "@/model/anime.model";
 import { createPartialSnapshot } from "@/model/party-titles";
 
 /** What the cache, the watchlist or a party already holds about an anime. Sends no request. */
-export function useKnownAnime(malId: number): AnimeSnapshot | undefined {
+export function useLocalSnapshot(malId: number): AnimeSnapshot | undefined {
   const { cache, parties } = useStores();
   const cachedSnapshot = useStore(cache.state, (state) => state.snapshotsById[malId]);
   const savedSnapshot = useWatchlistState((state) => state.itemsById.get(malId)?.snapshot);
