@@ -45,23 +45,37 @@ export function buildVariedItems(count) {
   });
 }
 
-/** Hosted parties with 10 titles and 50 guests each. Every second one after the fifth is past. */
-export function buildFullParties(count) {
-  return buildList(count, (partyNumber) => {
-    const isPast = partyNumber > 5 && partyNumber % 2 === 0;
-    return buildHostedParty({
-      id: buildUuid(partyNumber),
-      name: `Anime night ${partyNumber}`,
-      startsAt: addDays(NOW, isPast ? -partyNumber : partyNumber).toISOString(),
-      titles: buildList(10, (titleNumber) => {
-        const { malId, title } = CATALOG[(partyNumber + titleNumber) % CATALOG.length];
-        return buildPartyTitle({ malId, title, imageUrl: `https://images.invalid/${malId}.jpg` });
-      }),
-      guests: buildList(50, (guestNumber) => {
-        const id = buildUuid(partyNumber * 1000 + guestNumber);
-        const rsvp = selectOption(id, ["invited", "going", "maybe", "no"]);
-        return buildGuest({ id, name: `Guest ${guestNumber}`, rsvp });
-      }),
-    });
+/** Every second party after the fifth is past. */
+function buildNumberedParty(partyNumber, titleCount, guestCount) {
+  const isPast = partyNumber > 5 && partyNumber % 2 === 0;
+  return buildHostedParty({
+    id: buildUuid(partyNumber),
+    name: `Anime night ${partyNumber}`,
+    startsAt: addDays(NOW, isPast ? -partyNumber : partyNumber).toISOString(),
+    titles: buildList(titleCount, (titleNumber) => {
+      const { malId, title } = CATALOG[(partyNumber + titleNumber) % CATALOG.length];
+      return buildPartyTitle({ malId, title, imageUrl: `https://images.invalid/${malId}.jpg` });
+    }),
+    guests: buildList(guestCount, (guestNumber) => {
+      const id = buildUuid(partyNumber * 1000 + guestNumber);
+      const rsvp = selectOption(id, ["invited", "going", "maybe", "no"]);
+      return buildGuest({ id, name: `Guest ${guestNumber}`, rsvp });
+    }),
   });
+}
+
+/** Hosted parties with 10 titles and 50 guests each. */
+export function buildFullParties(count) {
+  return buildList(count, (partyNumber) => buildNumberedParty(partyNumber, 10, 50));
+}
+
+/** Hosted parties with 1 to 10 titles and 0 to 50 guests, uniformly distributed. */
+export function buildVariedParties(count) {
+  return buildList(count, (partyNumber) =>
+    buildNumberedParty(
+      partyNumber,
+      1 + hashToInteger(`titles ${partyNumber}`, 10),
+      hashToInteger(`guests ${partyNumber}`, 51),
+    ),
+  );
 }
