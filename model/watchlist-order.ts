@@ -3,12 +3,13 @@ import type { AnimeSnapshot } from "@/model/anime.model";
 import { foldAccents } from "@/model/text";
 import type { WatchlistFilter, WatchlistItem, WatchlistOrder } from "@/model/watchlist.model";
 
-type ItemComparator = (left: WatchlistItem, right: WatchlistItem) => number;
+type SortKey = string | number;
 
-const COMPARATORS: Record<WatchlistOrder, ItemComparator> = {
-  addedAt: (left, right) => compareText(right.addedAt, left.addedAt),
-  title: (left, right) => compareText(getSearchText(left.snapshot), getSearchText(right.snapshot)),
-  score: (left, right) => (right.snapshot.score ?? 0) - (left.snapshot.score ?? 0),
+/** Keys sort in ascending order, so the newest date and the highest score are negated. */
+const SORT_KEY_GETTERS: Record<WatchlistOrder, (item: WatchlistItem) => SortKey> = {
+  addedAt: (item) => -Date.parse(item.addedAt),
+  title: (item) => getSearchText(item.snapshot),
+  score: (item) => -(item.snapshot.score ?? 0),
 };
 
 /** Unicode normalization dominates sorting and filtering, so it runs once per snapshot. */
@@ -16,8 +17,10 @@ const searchTextCache = new WeakMap<AnimeSnapshot, string>();
 
 /** Ties are broken by `malId`, so a restored item returns to the same index. */
 export function sortItems(items: WatchlistItem[], order: WatchlistOrder): WatchlistItem[] {
-  const compareItems = COMPARATORS[order];
-  return [...items].sort((left, right) => compareItems(left, right) || left.malId - right.malId);
+  return items
+    .map((item) => ({ item, key: SORT_KEY_GETTERS[order](item) }))
+    .sort((left, right) => compareKeys(left.key, right.key) || left.item.malId - right.item.malId)
+    .map(({ item }) => item);
 }
 
 /** Every word of `query` must occur in one of the two titles, ignoring case and accents. */
@@ -44,7 +47,7 @@ function getSearchText(snapshot: AnimeSnapshot): string {
   return searchText;
 }
 
-function compareText(left: string, right: string): number {
+function compareKeys(left: SortKey, right: SortKey): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }

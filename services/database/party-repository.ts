@@ -1,31 +1,37 @@
-import type { Guest, Party } from "@/model/party.model";
+import type { Guest, Party, PartyTitle } from "@/model/party.model";
 import { upsertRow, type SqlConnection } from "@/services/database/database";
 import {
   buildGuestRow,
   buildPartyRow,
   buildTitleRow,
-  parseGuestRow,
   parsePartyRow,
-  parseTitleRow,
-  type GuestRow,
   type PartyRow,
-  type TitleRow,
 } from "@/services/database/party-rows";
 
-/** Takes three queries for any number of parties. */
+// Titles and guests arrive as JSON, because a result row costs several times more to read.
+const SELECT_PARTIES_SQL = `
+  SELECT *,
+    (SELECT json_group_array(json_object(
+      'malId', mal_id, 'title', title, 'imageUrl', image_url, 'episodeCount', episode_count,
+      'episodeRange', CASE WHEN first_episode IS NOT NULL
+        THEN json_object('first', first_episode, 'last', last_episode) END
+    ) ORDER BY position) FROM party_titles WHERE party_id = parties.id) AS titles_json,
+    (SELECT json_group_array(json_object(
+      'id', guests.id, 'name', guests.name, 'rsvp', rsvp, 'addedAt', added_at,
+      'deviceId', device_id, 'replySeq', reply_seq, 'replyRevision', reply_revision
+    ) ORDER BY guests.rowid) FROM guests WHERE party_id = parties.id) AS guests_json
+  FROM parties`;
+
+type SelectedPartyRow = PartyRow & { titles_json: string; guests_json: string };
+
+/** Takes one query for any number of parties. */
 export async function readParties(connection: SqlConnection): Promise<Party[]> {
-  const partyRows = await connection.getAllAsync<PartyRow>("SELECT * FROM parties", []);
-  const titleRows = groupByPartyId(
-    await connection.getAllAsync<TitleRow>("SELECT * FROM party_titles ORDER BY position", []),
-  );
-  const guestRows = groupByPartyId(
-    await connection.getAllAsync<GuestRow>("SELECT * FROM guests ORDER BY rowid", []),
-  );
-  return partyRows.map((row) =>
+  const rows = await connection.getAllAsync<SelectedPartyRow>(SELECT_PARTIES_SQL, []);
+  return rows.map((row) =>
     parsePartyRow(
       row,
-      titleRows.get(row.id)?.map(parseTitleRow) ?? [],
-      guestRows.get(row.id)?.map(parseGuestRow) ?? [],
+      JSON.parse(row.titles_json) as PartyTitle[],
+      JSON.parse(row.guests_json) as Guest[],
     ),
   );
 }
@@ -77,14 +83,4 @@ async function writeGuests(
 
 function getGuests(party?: Party): Guest[] {
   return party?.role === "host" ? party.guests : [];
-}
-
-function groupByPartyId<Row extends { party_id: string }>(rows: Row[]): Map<string, Row[]> {
-  const rowsByPartyId = new Map<string, Row[]>();
-  for (const row of rows) {
-    const partyRows = rowsByPartyId.get(row.party_id) ?? [];
-    partyRows.push(row);
-    rowsByPartyId.set(row.party_id, partyRows);
-  }
-  return rowsByPartyId;
 }

@@ -17,7 +17,7 @@ export type PartyRow = (HostColumns | GuestColumns) & {
   updated_at: string;
 };
 
-export type TitleRow = {
+type TitleRow = {
   party_id: string;
   position: number;
   mal_id: number | null;
@@ -28,7 +28,7 @@ export type TitleRow = {
   last_episode: number | null;
 };
 
-export type GuestRow = {
+type GuestRow = {
   id: string;
   party_id: string;
   name: string;
@@ -109,17 +109,6 @@ export function buildTitleRow(partyId: string, position: number, title: PartyTit
   };
 }
 
-export function parseTitleRow(row: TitleRow): PartyTitle {
-  const { first_episode: first, last_episode: last } = row;
-  return {
-    malId: row.mal_id,
-    title: row.title,
-    imageUrl: row.image_url,
-    episodeCount: row.episode_count,
-    episodeRange: first !== null && last !== null ? { first, last } : null,
-  };
-}
-
 export function buildGuestRow(partyId: string, guest: Guest): GuestRow {
   return {
     id: guest.id,
@@ -131,17 +120,5 @@ export function buildGuestRow(partyId: string, guest: Guest): GuestRow {
     device_id: guest.deviceId,
     reply_seq: guest.replySeq,
     reply_revision: guest.replyRevision,
-  };
-}
-
-export function parseGuestRow(row: GuestRow): Guest {
-  return {
-    id: row.id,
-    name: row.name,
-    rsvp: row.rsvp,
-    addedAt: row.added_at,
-    deviceId: row.device_id,
-    replySeq: row.reply_seq,
-    replyRevision: row.reply_revision,
   };
 }

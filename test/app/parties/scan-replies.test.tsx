@@ -238,3 +238,21 @@ describe("a reply from a second phone's Sam", () => {
     expect(getWriteStatements(phone)).toEqual([]);
   });
 });
+
+describe("a reply that is already recorded", () => {
+  test("names its party's date, which tells weekly parties apart", async () => {
+    await openReplyScanner({ guests: [buildScannedGuest()] });
+
+    await scanCode(buildRsvpLink());
+
+    expect(screen.getByText("Friday Mecha Night · Fri, Mar 12")).toBeOnTheScreen();
+  });
+
+  test("plays a warning haptic, not the one for a new reply", async () => {
+    const phone = await openReplyScanner({ guests: [buildScannedGuest()] });
+
+    await scanCode(buildRsvpLink());
+
+    expect(phone.services.playHaptic.mock.calls).toEqual([["warning"]]);
+  });
+});

@@ -74,6 +74,20 @@ describe("Clear cache", () => {
     expect(screen.getByText("Cache cleared")).toBeOnTheScreen();
   });
 
+  test("reloads Discover when it finishes after the user has gone back", async () => {
+    const phone = await openSettings();
+    let finishClearing;
+    phone.services.clearImageCache.mockReturnValueOnce(
+      new Promise((resolve) => (finishClearing = resolve)),
+    );
+    await pressButton("Clear cache");
+    await pressButton("Back");
+
+    await act(async () => finishClearing());
+
+    await waitFor(() => expect(getRequestedUrls(phone)).toHaveLength(6));
+  });
+
   test("reports a failed write and shows the same size until a retry", async () => {
     failNextWrite(await openSettings(), "cache_entries");
 
