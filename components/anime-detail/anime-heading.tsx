@@ -9,6 +9,7 @@ import { Chip } from "@/components/ui/chip";
 import { Poster } from "@/components/ui/poster";
 import { SkeletonBlock, SkeletonLine } from "@/components/ui/skeleton";
 import { ART_SHADOW, POSTER_ASPECT_RATIO, RADII, SPACING, type Tone } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { getDisplayTitle, getPosterSource } from "@/model/anime";
 import type { AnimeSnapshot } from "@/model/anime.model";
 import { joinDetails } from "@/utils/display-text";
@@ -29,6 +30,7 @@ export function AnimeHeading({ anime }: { anime: AnimeSnapshot }): ReactNode {
   const headerHeight = useHeaderHeight();
   const title = getDisplayTitle(anime);
   const isTitleLong = title.length > LONG_TITLE_LENGTH;
+  const isStacked = useIsLargeText() || isTitleLong;
   const season = SEASONS.find((name) => name === anime.season);
   const premiere =
     season && anime.year ? t(`detail.season.${season}`, { year: anime.year }) : anime.year;
@@ -38,7 +40,7 @@ export function AnimeHeading({ anime }: { anime: AnimeSnapshot }): ReactNode {
       style={[
         styles.heading,
         styles.fullWidth,
-        isTitleLong && styles.stacked,
+        isStacked && styles.stacked,
         { paddingTop: headerHeight + SPACING.sm },
       ]}
     >
@@ -46,7 +48,7 @@ export function AnimeHeading({ anime }: { anime: AnimeSnapshot }): ReactNode {
       <View style={[styles.poster, styles.posterShadow]}>
         <Poster source={getPosterSource(anime, "large")} width="100%" />
       </View>
-      <View style={isTitleLong ? styles.stackedText : styles.text}>
+      <View style={isStacked ? styles.stackedText : styles.text}>
         <AppText role="heading" variant={isTitleLong ? "section" : "cardTitle"}>
           {title}
         </AppText>

@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { COLORS, FIXED_COLORS, RADII, SPACING, type ColorName } from "@/constants/theme";
 import { ColorSchemeContext } from "@/hooks/use-theme";
 
-const MAX_TICKET_WIDTH = 368;
+const MAX_TICKET_WIDTH = 358;
 const MIN_CODE_SIZE = 236;
 /** The header, the ticket's text and the button below it. */
 const HEIGHT_AROUND_CODE = 330;

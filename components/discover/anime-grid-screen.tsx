@@ -15,9 +15,10 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
 import { useAnimeList } from "@/hooks/anime/use-anime-resources";
 import { useContentPadding } from "@/hooks/use-content-padding";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { ANIME_LIST_KINDS, type AnimeListKind } from "@/model/anime.model";
 
-const COLUMN_COUNT = 3;
+const COLUMN_COUNTS = { regular: 3, largeText: 2 };
 const CELL_PADDING = SPACING.md / 2;
 
 export function AnimeGridScreen({ listName }: { listName: string }): ReactNode {
@@ -36,6 +37,7 @@ export function AnimeGridScreen({ listName }: { listName: string }): ReactNode {
 function AnimeGrid({ listKind }: { listKind: AnimeListKind }): ReactNode {
   const { t } = useTranslation();
   const { paddingBottom, paddingHorizontal } = useContentPadding();
+  const columnCount = COLUMN_COUNTS[useIsLargeText() ? "largeText" : "regular"];
   const pages = useAnimeList(listKind);
 
   if (pages.items.length === 0 && pages.failure)
@@ -51,15 +53,15 @@ function AnimeGrid({ listKind }: { listKind: AnimeListKind }): ReactNode {
   const skeleton = (
     <Skeleton style={styles.skeleton}>
       <PosterCardPlaceholders
-        count={COLUMN_COUNT * 3}
-        cellStyle={[styles.cell, styles.skeletonCell]}
+        count={columnCount * 3}
+        cellStyle={[styles.cell, { width: `${100 / columnCount}%` }]}
       />
     </Skeleton>
   );
   return (
     <ScreenList
       data={pages.items}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={({ malId }) => String(malId)}
       renderItem={({ item }) => (
         <View style={styles.cell}>
@@ -78,5 +80,4 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.lg },
   footer: { paddingHorizontal: CELL_PADDING },
   skeleton: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING },
-  skeletonCell: { width: `${100 / COLUMN_COUNT}%` },
 });

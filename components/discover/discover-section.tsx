@@ -13,9 +13,10 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { Skeleton } from "@/components/ui/skeleton";
 import { SPACING } from "@/constants/theme";
 import type { DiscoverList } from "@/hooks/anime/use-discover";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { AnimeListKind } from "@/model/anime.model";
 
-const POSTER_CARD_WIDTH = 108;
+const POSTER_CARD_WIDTHS = { regular: 108, largeText: 180 };
 const MAX_CAROUSEL_CARD_WIDTH = 320;
 /** Leaves room for the screen padding and the edge of the next card. */
 const CAROUSEL_INSET = 72;
@@ -30,13 +31,14 @@ export function DiscoverSection({
   const { t } = useTranslation();
   const router = useRouter();
   const windowSize = useWindowDimensions();
+  const posterCardWidth = POSTER_CARD_WIDTHS[useIsLargeText() ? "largeText" : "regular"];
   const items = list.data?.items;
   const hasItems = items !== undefined && items.length > 0;
   const isLoading = !items && !list.failure;
   const isCarousel = listKind === "trending";
   const width = isCarousel
     ? Math.min(windowSize.width - CAROUSEL_INSET, MAX_CAROUSEL_CARD_WIDTH)
-    : POSTER_CARD_WIDTH;
+    : posterCardWidth;
   // Each carousel card says "Trending" itself.
   const showsHeader = !isCarousel || (!hasItems && !isLoading);
 
