@@ -8,26 +8,20 @@ import {
 
 const MIN_CONTRAST_RATIO = 4.5;
 
+const BODY_TEXT_TOKENS = [
+  "textPrimary",
+  "textSecondary",
+  "placeholder",
+  "accentText",
+  "success",
+  "warning",
+  "danger",
+];
+
 /** The text tokens that components draw on each fill token, besides the pairs in `TONES`. */
 const TEXT_TOKENS_BY_FILL = {
-  background: [
-    "textPrimary",
-    "textSecondary",
-    "placeholder",
-    "accentText",
-    "success",
-    "warning",
-    "danger",
-  ],
-  surface: [
-    "textPrimary",
-    "textSecondary",
-    "placeholder",
-    "accentText",
-    "success",
-    "warning",
-    "danger",
-  ],
+  background: BODY_TEXT_TOKENS,
+  surface: BODY_TEXT_TOKENS,
   controlFill: ["placeholder", "accentText"],
   accent: ["onAccent"],
 };

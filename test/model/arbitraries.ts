@@ -27,7 +27,7 @@ const titleArbitrary = fc
   })
   .map(buildPartyTitle);
 
-/** Every field is within its own limit. The whole can still be too large for a code. */
+/** Every field is within its own limit. The invitation can still exceed the code size limit. */
 export const invitationArbitrary = fc
   .record({
     id: fc.uuid({ version: 4 }),

@@ -11,11 +11,11 @@ import {
   PROPERTY_OPTIONS,
   replyArbitrary,
 } from "@/test/model/arbitraries";
-import { buildScanContext } from "@/test/model/party-builders";
 import {
   buildHostedParty,
   buildPartyPayload,
   buildRsvpPayload,
+  buildScanContext,
   NOW,
 } from "@/test/support/builders";
 
@@ -35,7 +35,7 @@ function encodeParty(party) {
   return encodeQrText(createPartyPayload(party));
 }
 
-function transferParty(party) {
+function encodeAndDecodeParty(party) {
   return readInvitation(decodeQrText(encodeParty(party)).payload);
 }
 
@@ -66,13 +66,13 @@ describe("every party that validates", () => {
 
   test("decodes to the same party, truncated titles aside", () => {
     assertProperty(validPartyArbitrary, (party) => {
-      expect(expandTitles(transferParty(party), party.titles)).toEqual(party);
+      expect(expandTitles(encodeAndDecodeParty(party), party.titles)).toEqual(party);
     });
   });
 
   test("has the truncation warning exactly when its code truncates a title", () => {
     assertProperty(validPartyArbitrary, (party) => {
-      const { titles } = transferParty(party);
+      const { titles } = encodeAndDecodeParty(party);
 
       const isTruncated = titles.some(({ title }, index) => title !== party.titles[index].title);
 
@@ -103,7 +103,7 @@ describe("decodeQrText", () => {
     });
   });
 
-  test("reads a wrapped link whatever word is on the next line", () => {
+  test("reads a wrapped link with any word on the next line", () => {
     assertProperty(fc.stringMatching(/^[A-Za-z]{8,12}$/), (word) => {
       const text = `${LINK.slice(0, 72)}\n${LINK.slice(72)}\n${word}`;
 

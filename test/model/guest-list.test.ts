@@ -7,8 +7,7 @@ import {
   sortGuestsByName,
   validateGuest,
 } from "@/model/guest-list";
-import { buildGuests } from "@/test/model/party-builders";
-import { buildGuest, buildHostedParty, NOW } from "@/test/support/builders";
+import { buildGuest, buildGuests, buildHostedParty, NOW } from "@/test/support/builders";
 
 function buildNamedGuests(names) {
   return names.map((name) => buildGuest({ name }));
@@ -32,7 +31,7 @@ describe("validateGuest", () => {
     [" ", { kind: "required" }],
     ["🎉".repeat(40), undefined],
     ["a".repeat(41), { kind: "tooLong" }],
-  ])("for %j beside Ana returns %j", (name, expectedError) => {
+  ])("for %j with Ana listed returns %j", (name, expectedError) => {
     expect(validateGuest(buildNamedGuests(["Ana"]), createGuest("id", name, NOW))).toEqual(
       expectedError,
     );
@@ -41,7 +40,7 @@ describe("validateGuest", () => {
   test.each([
     [49, undefined],
     [50, { kind: "full" }],
-  ])("for a new guest beside %i others returns %j", (guestCount, expectedError) => {
+  ])("for a new guest with %i listed returns %j", (guestCount, expectedError) => {
     expect(validateGuest(buildGuests(guestCount), buildGuest())).toEqual(expectedError);
   });
 
@@ -57,7 +56,7 @@ test.each([
   ["Sam", "Sam 3", ["Sam", "sam 2", "Sam 4"]],
   ["🎉".repeat(40), `${"🎉".repeat(38)} 2`, ["🎉".repeat(40)]],
   ["Sam".padStart(40), "Sam 2", ["Sam"]],
-])("the first free name for %j is %j", (name, expectedName, listedNames) => {
+])("the first unique name for %j is %j", (name, expectedName, listedNames) => {
   expect(createUniqueGuestName(buildNamedGuests(listedNames), name)).toBe(expectedName);
 });
 
@@ -80,7 +79,7 @@ test("countRsvps counts each reply", () => {
   expect(countRsvps(guests)).toEqual({ going: 2, maybe: 0, no: 1, invited: 1 });
 });
 
-test("guests sort by letter and number, whatever the case and accents", () => {
+test("guests sort by letter and number, ignoring case and accents", () => {
   const guests = sortGuestsByName(buildNamedGuests(["Sam 10", "Émile", "Sam 2", "ana"]));
 
   expect(guests.map(({ name }) => name)).toEqual(["ana", "Émile", "Sam 2", "Sam 10"]);

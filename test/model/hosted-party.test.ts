@@ -5,11 +5,11 @@ import {
   editHostedParty,
   validateAddedTitle,
 } from "@/model/hosted-party";
-import { buildTitles } from "@/test/model/party-builders";
 import {
   buildHostedParty,
   buildPartyDetails,
   buildPartyTitle,
+  buildTitles,
   NOW,
   PARTY_ID,
 } from "@/test/support/builders";
@@ -102,7 +102,7 @@ describe("createNextDetails for Friday 2027-03-12 at 19:00 in America/New_York",
 });
 
 test.each([
-  ["a party with room", undefined, { titles: buildTitles(9) }],
+  ["a party with 9 titles", undefined, { titles: buildTitles(9) }],
   [
     "a party that has begun",
     undefined,
@@ -111,7 +111,7 @@ test.each([
   ["a party with the title", "duplicate", {}],
   ["a party with 10 titles", "tooMany", { titles: buildTitles(10) }],
   [
-    "a party with a full code",
+    "a party whose code is at the size limit",
     "codeTooLarge",
     { titles: buildTitles(1), addressNote: "道".repeat(200), locationLabel: "家".repeat(37) },
   ],

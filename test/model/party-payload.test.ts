@@ -1,7 +1,6 @@
 import { createPartyPayload, createRsvpPayload, readInvitation } from "@/model/party-payload";
 import { validateParty } from "@/model/party-validation";
 import { decodeQrText, encodeQrText } from "@/model/qr-codec";
-import { buildTitles } from "@/test/model/party-builders";
 import {
   buildGuest,
   buildHostedParty,
@@ -11,11 +10,12 @@ import {
   buildPartyPayload,
   buildPartyTitle,
   buildRsvpPayload,
+  buildTitles,
   DEVICE_ID,
   NOW,
 } from "@/test/support/builders";
 
-/** Includes the room that is reserved for `x` and a six-digit `rev`. */
+/** Includes the bytes that are reserved for `x` and a six-digit `rev`. */
 function measureReservedSize(payload) {
   return encodeQrText({ ...payload, rev: 999_999, x: 1 }).length;
 }
@@ -63,7 +63,7 @@ describe("code size", () => {
     expect(measureReservedSize({ ...payload, ti: longerEntries })).toBeGreaterThanOrEqual(1200);
   });
 
-  test("a title below the common length stays whole", () => {
+  test("a title below the common length is not truncated", () => {
     const titles = [buildPartyTitle({ title: "K-On!" }), ...longTitles.slice(1)];
 
     expect(createPartyPayload(buildInvitation({ titles })).ti[0]).toEqual([30, "K-On!"]);
@@ -85,7 +85,7 @@ describe("code size", () => {
     expect(decodeQrText(text).kind).toBe("party");
   });
 
-  test("a party that fits whole is valid although a three-byte ellipsis would not fit", () => {
+  test("a party that fits untruncated is valid although a three-byte ellipsis would not fit", () => {
     const titles = buildTitles(10, { title: "a".repeat(13) });
     const ti = titles.map(({ malId, title }) => [malId, title]);
     const addressNote = buildList(200, (length) => "会".repeat(length))

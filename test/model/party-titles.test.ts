@@ -8,8 +8,12 @@ import {
   parseEpisodeRange,
   toggleTitle,
 } from "@/model/party-titles";
-import { buildTitles } from "@/test/model/party-builders";
-import { buildPartyDetails, buildPartyTitle, buildSnapshot } from "@/test/support/builders";
+import {
+  buildPartyDetails,
+  buildPartyTitle,
+  buildSnapshot,
+  buildTitles,
+} from "@/test/support/builders";
 
 const TITLE_WITH_POSTER = buildPartyTitle({ imageUrl: "https://images.invalid/30.jpg" });
 

@@ -1,6 +1,5 @@
 import { validateParty } from "@/model/party-validation";
-import { buildTitles } from "@/test/model/party-builders";
-import { buildPartyDetails, buildPartyTitle, NOW } from "@/test/support/builders";
+import { buildPartyDetails, buildPartyTitle, buildTitles, NOW } from "@/test/support/builders";
 
 test.each([
   ["a name of 60 emoji", { name: "🎉".repeat(60) }],

@@ -95,7 +95,7 @@ describe("finding the code", () => {
 });
 
 describe("format version", () => {
-  test("reports a higher v whatever the other keys are", () => {
+  test("reports a higher v regardless of the other keys", () => {
     expect(decodeQrText(encodeQrText({ v: 2, t: "poll" }))).toEqual({ kind: "unsupportedVersion" });
   });
 

@@ -1,24 +1,18 @@
 import { evaluateRsvpCode } from "@/model/rsvp-scan";
-import { buildGuests, buildScanContext } from "@/test/model/party-builders";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
   buildJoinedParty,
   buildRsvpPayload,
-  buildUuid,
-  DEVICE_ID,
+  buildScanContext,
+  buildScannedGuest,
+  OTHER_DEVICE_ID,
 } from "@/test/support/builders";
 
-const OTHER_DEVICE_ID = buildUuid(3);
 const NO_DEVICE_KEYS = { deviceId: undefined, seq: undefined, rev: undefined };
-const SAM = buildGuest({
-  name: "Sam",
-  rsvp: "maybe",
-  deviceId: DEVICE_ID,
-  replySeq: 100,
-  replyRevision: 1,
-});
-const FULL_LIST = [SAM, ...buildGuests(49)];
+const SAM = buildScannedGuest({ name: "Sam", rsvp: "maybe" });
+const FULL_GUEST_LIST = [SAM, ...buildGuests(49)];
 
 function scanReply(guests, payloadOverrides, conflictResolution) {
   return evaluateRsvpCode(
@@ -43,7 +37,7 @@ test.each([
   });
 });
 
-test("a party in progress takes replies", () => {
+test("a party in progress accepts replies", () => {
   const context = buildScanContext([buildHostedParty({ startsAt: "2027-03-10T16:30:00.000Z" })]);
 
   expect(evaluateRsvpCode(buildRsvpPayload(), context).kind).toBe("newReply");
@@ -92,11 +86,11 @@ describe("the name matches and one side has no deviceId", () => {
 });
 
 describe("the name matches a guest with another deviceId", () => {
-  const otherPhone = { deviceId: OTHER_DEVICE_ID, seq: 5, rev: 2 };
+  const otherDeviceKeys = { deviceId: OTHER_DEVICE_ID, seq: 5, rev: 2 };
   const otherReply = { rsvp: "no", deviceId: OTHER_DEVICE_ID, replySeq: 5, replyRevision: 2 };
 
-  test("the host is asked", () => {
-    expect(scanReply([SAM], otherPhone)).toMatchObject({
+  test("the result is a nameConflict", () => {
+    expect(scanReply([SAM], otherDeviceKeys)).toMatchObject({
       kind: "nameConflict",
       guest: SAM,
       reply: "no",
@@ -105,27 +99,27 @@ describe("the name matches a guest with another deviceId", () => {
   });
 
   test("samePerson replaces the reply, deviceId, seq and rev", () => {
-    expect(scanReply([SAM], otherPhone, "samePerson").party.guests).toEqual([
+    expect(scanReply([SAM], otherDeviceKeys, "samePerson").party.guests).toEqual([
       { ...SAM, ...otherReply },
     ]);
   });
 
   test("addGuest gives two guests", () => {
-    expect(scanReply([SAM], otherPhone, "addGuest").party.guests).toMatchObject([
+    expect(scanReply([SAM], otherDeviceKeys, "addGuest").party.guests).toMatchObject([
       SAM,
       { name: "Sam 2", ...otherReply },
     ]);
   });
 
-  test("a full list offers no free name", () => {
-    expect(scanReply(FULL_LIST, otherPhone)).toMatchObject({
+  test("a full list offers no uniqueName", () => {
+    expect(scanReply(FULL_GUEST_LIST, otherDeviceKeys)).toMatchObject({
       kind: "nameConflict",
       uniqueName: null,
     });
   });
 
   test("a full list rejects addGuest", () => {
-    expect(scanReply(FULL_LIST, otherPhone, "addGuest")).toEqual({
+    expect(scanReply(FULL_GUEST_LIST, otherDeviceKeys, "addGuest")).toEqual({
       kind: "rejected",
       reason: "guestListFull",
     });
@@ -149,6 +143,9 @@ describe("the guest limit", () => {
   });
 
   test("a guest on a full list is still updated", () => {
-    expect(scanReply(FULL_LIST, { seq: 101 }).guest).toMatchObject({ id: SAM.id, rsvp: "no" });
+    expect(scanReply(FULL_GUEST_LIST, { seq: 101 }).guest).toMatchObject({
+      id: SAM.id,
+      rsvp: "no",
+    });
   });
 });

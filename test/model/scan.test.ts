@@ -1,17 +1,17 @@
-import { encodeQrText } from "@/model/qr-codec";
 import { evaluateScan } from "@/model/scan";
-import { buildScanContext } from "@/test/model/party-builders";
-import { buildHostedParty, buildJoinedParty, buildPartyPayload } from "@/test/support/builders";
-
-function buildPartyCode(overrides) {
-  return encodeQrText(buildPartyPayload(overrides));
-}
+import {
+  buildHostedParty,
+  buildJoinedParty,
+  buildPartyLink,
+  buildPartyPayload,
+  buildScanContext,
+} from "@/test/support/builders";
 
 test.each([
   ["invalid", "WIFI:S:Home;T:WPA;P:correct-horse;;"],
-  ["unsupportedVersion", buildPartyCode({ v: 2 })],
-  ["multipleCodes", `${buildPartyCode({ rev: 1 })}\n${buildPartyCode({ rev: 2 })}`],
-  ["inputTooLong", buildPartyCode().padEnd(10_001)],
+  ["unsupportedVersion", buildPartyLink({ v: 2 })],
+  ["multipleCodes", `${buildPartyLink({ rev: 1 })}\n${buildPartyLink({ rev: 2 })}`],
+  ["inputTooLong", buildPartyLink().padEnd(10_001)],
 ])("rejects text with the reason %s", (reason, text) => {
   expect(evaluateScan(text, buildScanContext([]))).toEqual({ kind: "rejected", reason });
 });
@@ -22,7 +22,7 @@ describe("a party code", () => {
     ["cancelled", { x: 1 }],
     ["ended", { s: "2020-01-01T00:00:00Z" }],
   ])("of an unknown %s party is an invitation to preview", (_, overrides) => {
-    const result = evaluateScan(`See you! ${buildPartyCode(overrides)} 🎉`, buildScanContext([]));
+    const result = evaluateScan(`See you! ${buildPartyLink(overrides)} 🎉`, buildScanContext([]));
 
     expect(result).toEqual({ kind: "invitation", payload: buildPartyPayload(overrides) });
   });
@@ -30,7 +30,7 @@ describe("a party code", () => {
   test("of a hosted party is the host's own, even with a higher rev", () => {
     const party = buildHostedParty();
 
-    expect(evaluateScan(buildPartyCode({ rev: 9 }), buildScanContext([party]))).toEqual({
+    expect(evaluateScan(buildPartyLink({ rev: 9 }), buildScanContext([party]))).toEqual({
       kind: "ownParty",
       party,
     });
@@ -40,7 +40,7 @@ describe("a party code", () => {
     const party = buildJoinedParty({ revision: 2 });
 
     expect(
-      evaluateScan(buildPartyCode({ rev, l: "Club room" }), buildScanContext([party])),
+      evaluateScan(buildPartyLink({ rev, l: "Club room" }), buildScanContext([party])),
     ).toEqual({ kind: "upToDate", party });
   });
 
@@ -48,7 +48,7 @@ describe("a party code", () => {
     const previousParty = buildJoinedParty();
 
     const result = evaluateScan(
-      buildPartyCode({ rev: 2, l: "Club room" }),
+      buildPartyLink({ rev: 2, l: "Club room" }),
       buildScanContext([previousParty]),
     );
 

@@ -22,7 +22,7 @@ describe("addRecentSearch", () => {
   test.each([
     ["puts the trimmed search first", ["naruto"], " Cowboy  Bebop ", ["Cowboy Bebop", "naruto"]],
     ["replaces another spelling", ["naruto", "pokemon"], "Pokémon", ["Pokémon", "naruto"]],
-    ["replaces a half-typed search", ["frie"], "frieren", ["frieren"]],
+    ["replaces a prefix of the search", ["frie"], "frieren", ["frieren"]],
   ])("%s", (_, recentSearches, input, expectedSearches) => {
     expect(addRecentSearch(recentSearches, input)).toEqual(expectedSearches);
   });

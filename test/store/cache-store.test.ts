@@ -7,25 +7,21 @@ import {
   getListResource,
   getSearchResource,
 } from "@/store/resources";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
 import { deferNextResponse, getEntry, launchApp, restartApp } from "@/test/store/store-support";
 import { NOW } from "@/test/support/builders";
+import { FRIEREN_MAL_ID, setUpJikanServer } from "@/test/support/jikan-server";
 
-const FRIEREN_MAL_ID = 52991;
 const DETAIL = getDetailResource(FRIEREN_MAL_ID);
 const TOP_LIST = getListResource("top", 1);
 
-let jikanServer;
+const jikanServer = setUpJikanServer();
 let app;
 
 beforeEach(async () => {
-  jikanServer = await startFakeJikanServer();
   app = await launchApp({ jikanServer });
 });
 
-afterEach(() => jikanServer.close());
-
-/** Leaves `resource` in the database only, `ageMs` old. Resolves to its entry. */
+/** Stores `resource` in the database only, with age `ageMs`. Resolves to its entry. */
 async function storeEntry(resource, ageMs = 0) {
   await app.cache.loadResource(resource);
   const entry = getEntry(app, resource);
@@ -68,9 +64,9 @@ describe("a stale entry", () => {
   });
 
   test("is shown while it refreshes", async () => {
-    const arrival = deferNextResponse(app);
+    const deferredResponse = deferNextResponse(app);
     const load = app.cache.loadResource(TOP_LIST);
-    const deliverResponse = await arrival;
+    const deliverResponse = await deferredResponse;
 
     const entryDuringRefresh = getEntry(app, TOP_LIST);
     deliverResponse();
@@ -99,7 +95,7 @@ describe("a stale entry", () => {
 });
 
 describe("requests", () => {
-  test("an entry from the future is requested again", async () => {
+  test("an entry with a future fetchedAt is requested again", async () => {
     await storeEntry(DETAIL, -millisecondsInHour);
 
     await app.cache.loadResource(DETAIL);

@@ -1,39 +1,25 @@
 import { Buffer } from "node:buffer";
 
-import { encodeQrText } from "@/model/qr-codec";
 import { getCastResource } from "@/store/resources";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
-import { buildGuests } from "@/test/model/party-builders";
 import { getEntry, launchApp } from "@/test/store/store-support";
 import {
+  buildGuests,
   buildHostedParty,
   buildList,
-  buildRsvpPayload,
+  buildRsvpLink,
   buildSnapshot,
   buildUuid,
   buildWatchlistItem,
 } from "@/test/support/builders";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { createTestPhone } from "@/test/support/test-phone";
+import { trackWrites } from "@/test/support/track-writes";
 
 function buildItems(count) {
   const synopsis = "A long synopsis. ".repeat(70);
   return buildList(count, (malId) =>
     buildWatchlistItem({ snapshot: buildSnapshot({ malId, synopsis }) }),
   );
-}
-
-function countChangedRows(connection) {
-  return connection.selectRows("SELECT total_changes() AS row_count")[0].row_count;
-}
-
-/** `byteCount` covers the text and the parameters of every statement. */
-async function measureWrite({ connection }, runAction) {
-  const initialRowCount = countChangedRows(connection);
-  await runAction();
-  return {
-    rowCount: countChangedRows(connection) - initialRowCount,
-    byteCount: Buffer.byteLength(JSON.stringify(connection.statements)),
-  };
 }
 
 async function countLoadStatements(storedData) {
@@ -47,21 +33,23 @@ test.each([20, 10_000])(
   "a status change among %i items writes one row of under 1 KB",
   async (itemCount) => {
     const app = await launchApp({ watchlist: buildItems(itemCount) });
+    const countWrites = trackWrites(app.connection);
 
-    const { rowCount, byteCount } = await measureWrite(app, () => app.watchlist.cycleStatus(10));
+    await app.watchlist.cycleStatus(10);
 
-    expect(rowCount).toBe(1);
-    expect(byteCount).toBeLessThan(1000);
+    expect(countWrites().writtenRowCount).toBe(1);
+    expect(countWrites().writtenByteCount).toBeLessThan(1000);
   },
 );
 
 test.each([1, 50])("a reply scanned among %i guest(s) writes one guest row", async (guestCount) => {
   const app = await launchApp({ parties: [buildHostedParty({ guests: buildGuests(guestCount) })] });
-  const code = encodeQrText(buildRsvpPayload({ name: "Guest 1" }));
+  const code = buildRsvpLink({ name: "Guest 1" });
+  const countWrites = trackWrites(app.connection);
 
-  const { rowCount } = await measureWrite(app, () => app.parties.applyScan(code));
+  await app.parties.applyScan(code);
 
-  expect(rowCount).toBe(1);
+  expect(countWrites().writtenRowCount).toBe(1);
   expect(app.connection.selectRows("SELECT name FROM guests WHERE rsvp = 'going'")).toEqual([
     { name: "Guest 1" },
   ]);
@@ -76,15 +64,9 @@ test("loading 1,000 items and 200 parties takes as many statements as loading no
 });
 
 describe("the cast of One Piece", () => {
-  let jikanServer;
+  const jikanServer = setUpJikanServer();
 
-  beforeEach(async () => {
-    jikanServer = await startFakeJikanServer();
-  });
-
-  afterEach(() => jikanServer.close());
-
-  test("is cached whole in under 15% of the response's size", async () => {
+  test("is cached completely in under 15% of the response's size", async () => {
     const app = await launchApp({ jikanServer });
     const response = await app.services.fetch(`${jikanServer.baseUrl}/anime/21/characters`);
     const responseByteCount = Buffer.byteLength(await response.text());

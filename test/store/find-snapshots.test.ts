@@ -1,21 +1,18 @@
 import { createPartialSnapshot } from "@/model/party-titles";
 import { findSnapshots } from "@/store/find-snapshots";
 import { getDetailResource, getListResource } from "@/store/resources";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
 import { launchApp, restartApp } from "@/test/store/store-support";
 import { buildPartyTitle, buildSnapshot, buildWatchlistItem } from "@/test/support/builders";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 
 const SAVED_SNAPSHOT = buildSnapshot();
 
-let jikanServer;
+const jikanServer = setUpJikanServer();
 let app;
 
 beforeEach(async () => {
-  jikanServer = await startFakeJikanServer();
   app = await launchApp({ jikanServer, watchlist: [buildWatchlistItem()] });
 });
-
-afterEach(() => jikanServer.close());
 
 async function collectSnapshots(malIds) {
   const snapshots = [];

@@ -1,15 +1,14 @@
-import { encodeQrText } from "@/model/qr-codec";
-import { buildGuests } from "@/test/model/party-builders";
 import { getParty, launchApp, restartApp } from "@/test/store/store-support";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
-  buildRsvpPayload,
-  DEVICE_ID,
+  buildRsvpLink,
+  buildScannedGuest,
   PARTY_ID,
 } from "@/test/support/builders";
 
-const BEN = buildGuest({ rsvp: "going", deviceId: DEVICE_ID, replySeq: 100, replyRevision: 1 });
+const BEN = buildScannedGuest();
 
 function launchHost(guests) {
   return launchApp({ parties: [buildHostedParty({ guests })] });
@@ -58,7 +57,7 @@ test("a recorded code does not overwrite the reply that the host set afterwards"
   const app = await launchHost([BEN]);
   await app.parties.setGuestRsvp(PARTY_ID, BEN.id, "no");
 
-  await app.parties.applyScan(encodeQrText(buildRsvpPayload()));
+  await app.parties.applyScan(buildRsvpLink());
 
   expect(getParty(app).guests).toMatchObject([{ rsvp: "no" }]);
 });
@@ -88,7 +87,7 @@ describe("Undo after removing one of 50 guests", () => {
   });
 
   test("reports that the guest has replied again under another name", async () => {
-    await app.parties.applyScan(encodeQrText(buildRsvpPayload({ name: "Benny" })));
+    await app.parties.applyScan(buildRsvpLink({ name: "Benny" }));
 
     expect(await app.parties.restoreGuest(PARTY_ID, removedGuest)).toEqual({
       kind: "duplicate",

@@ -1,19 +1,18 @@
-import { encodeQrText } from "@/model/qr-codec";
 import { getItem, getParty, launchApp, restartApp } from "@/test/store/store-support";
 import { JOINED_PARTY_ID, STORED_DATA, STORED_ITEM } from "@/test/store/stored-data";
 import {
   buildList,
   buildPartyDetails,
-  buildPartyPayload,
+  buildPartyLink,
   buildPartyTitle,
-  buildRsvpPayload,
+  buildRsvpLink,
   buildUuid,
   PARTY_ID,
 } from "@/test/support/builders";
 
 const EDITED_DETAILS = buildPartyDetails({ name: "Mecha Marathon" });
 const POSTER_SOURCE = buildPartyTitle({ imageUrl: "https://images.invalid/30.jpg" });
-const REPLY_CODE = encodeQrText(buildRsvpPayload());
+const REPLY_CODE = buildRsvpLink();
 
 let app;
 
@@ -58,18 +57,18 @@ test("the same code in five camera frames records one reply", async () => {
 
 test("twelve replies scanned at once are all recorded", async () => {
   await runConcurrently(12, (number) => {
-    const payload = buildRsvpPayload({
+    const link = buildRsvpLink({
       name: `Guest ${number}`,
       deviceId: buildUuid(100 + number),
     });
-    return app.parties.applyScan(encodeQrText(payload));
+    return app.parties.applyScan(link);
   });
 
   const { guests } = await readStoredParty(PARTY_ID);
   expect(guests.filter(({ rsvp }) => rsvp === "going")).toHaveLength(12);
 });
 
-test("a reply scanned while the editor is open survives the save", async () => {
+test("a reply scanned while the editor is open is kept by the save", async () => {
   await Promise.all([
     app.parties.applyScan(REPLY_CODE),
     app.parties.editParty(PARTY_ID, EDITED_DETAILS),
@@ -81,7 +80,7 @@ test("a reply scanned while the editor is open survives the save", async () => {
   });
 });
 
-test("a poster that arrives while the editor is open survives the save", async () => {
+test("a poster that arrives while the editor is open is kept by the save", async () => {
   await Promise.all([
     app.parties.completePartyTitle(PARTY_ID, POSTER_SOURCE),
     app.parties.editParty(PARTY_ID, EDITED_DETAILS),
@@ -95,10 +94,10 @@ test("a poster that arrives while the editor is open survives the save", async (
 });
 
 test("a poster does not restore a title that an update removed", async () => {
-  const payload = buildPartyPayload({ id: JOINED_PARTY_ID, rev: 2, ti: [[1, "Cowboy Bebop"]] });
+  const link = buildPartyLink({ id: JOINED_PARTY_ID, rev: 2, ti: [[1, "Cowboy Bebop"]] });
 
   await Promise.all([
-    app.parties.applyScan(encodeQrText(payload)),
+    app.parties.applyScan(link),
     app.parties.completePartyTitle(JOINED_PARTY_ID, POSTER_SOURCE),
   ]);
 

@@ -1,11 +1,12 @@
 import { isReplyOutdated } from "@/model/guest-list";
 import { createNextDetails } from "@/model/hosted-party";
-import { buildGuests, buildTitles } from "@/test/model/party-builders";
 import { getCode, getParty, launchApp, restartApp, scanAndJoin } from "@/test/store/store-support";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
   buildPartyDetails,
+  buildTitles,
   buildUuid,
   NOW,
   PARTY_ID,
@@ -17,7 +18,7 @@ const NEXT_PARTY_ID = buildUuid(10);
 let host;
 let ben;
 
-function isBenOutdated() {
+function isBenReplyOutdated() {
   return isReplyOutdated(getParty(host), getParty(host).guests[0]);
 }
 
@@ -47,7 +48,7 @@ describe("after Ben has joined as going and the host has scanned his reply", () 
     expect(ben.services.fetch).not.toHaveBeenCalled();
   });
 
-  test("Ben's name is remembered after a restart", async () => {
+  test("Ben's name persists after a restart", async () => {
     const { preferences } = await restartApp(ben);
 
     expect(preferences.state.getState().guestName).toBe("Ben");
@@ -110,7 +111,7 @@ describe("after Ben has joined as going and the host has scanned his reply", () 
 
     test("Ben stays going, and his reply is outdated", () => {
       expect(getParty(host).guests).toMatchObject([{ rsvp: "going" }]);
-      expect(isBenOutdated()).toBe(true);
+      expect(isBenReplyOutdated()).toBe(true);
     });
 
     test("Ben's code after a rescan is not outdated", async () => {
@@ -118,13 +119,13 @@ describe("after Ben has joined as going and the host has scanned his reply", () 
 
       await host.parties.applyScan(getCode(ben));
 
-      expect(isBenOutdated()).toBe(false);
+      expect(isBenReplyOutdated()).toBe(false);
     });
 
     test("a reply that the host sets is not outdated", async () => {
       await host.parties.setGuestRsvp(PARTY_ID, getParty(host).guests[0].id, "going");
 
-      expect(isBenOutdated()).toBe(false);
+      expect(isBenReplyOutdated()).toBe(false);
     });
   });
 
@@ -138,7 +139,7 @@ describe("after Ben has joined as going and the host has scanned his reply", () 
       expect(getParty(ben).isCancelled).toBe(true);
     });
 
-    test("restoring the party reaches Ben", async () => {
+    test("a rescan after the host restores the party restores Ben's copy", async () => {
       await host.parties.setCancelled(PARTY_ID, false);
 
       await ben.parties.applyScan(getCode(host));

@@ -5,18 +5,18 @@ import { createPartyPayload } from "@/model/party-payload";
 import { validateParty } from "@/model/party-validation";
 import { PROPERTY_OPTIONS, replyArbitrary } from "@/test/model/arbitraries";
 import {
-  CLUB_ACTIONS,
-  createClub,
+  createSimulation,
   exchangeCodes,
   GUEST_PHONE_COUNT,
   runSteps,
-} from "@/test/store/simulated-club";
-import { getParty, getShownData, restartApp } from "@/test/store/store-support";
+  SIMULATION_ACTIONS,
+} from "@/test/store/party-simulation";
+import { getInMemoryData, getParty, restartApp } from "@/test/store/store-support";
 import { NOW } from "@/test/support/builders";
 
 const stepArbitrary = fc.record({
   actionName: fc.oneof(
-    fc.constantFrom(...Object.keys(CLUB_ACTIONS)),
+    fc.constantFrom(...Object.keys(SIMULATION_ACTIONS)),
     fc.constantFrom("scanPartyCode", "changeReply", "scanReplyCode"),
   ),
   guestIndex: fc.nat(GUEST_PHONE_COUNT - 1),
@@ -29,7 +29,9 @@ const stepArbitrary = fc.record({
 function assertSequences(checkSequence) {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: "max" });
   return fc.assert(
-    fc.asyncProperty(stepsArbitrary, async (steps) => checkSequence(await createClub(), steps)),
+    fc.asyncProperty(stepsArbitrary, async (steps) =>
+      checkSequence(await createSimulation(), steps),
+    ),
     { ...PROPERTY_OPTIONS, numRuns: 15 },
   );
 }
@@ -38,22 +40,22 @@ function serializeCodeFields(party) {
   return JSON.stringify({ ...createPartyPayload(party), rev: undefined });
 }
 
-test("what is stored equals what is shown, on every phone after every action", async () => {
-  await assertSequences((club, steps) =>
-    runSteps(club, steps, async () => {
-      const apps = [club.host, ...club.guests];
+test("the database equals the in-memory data, on every phone after every action", async () => {
+  await assertSequences((simulation, steps) =>
+    runSteps(simulation, steps, async () => {
+      const apps = [simulation.host, ...simulation.guests];
 
       const restartedApps = await Promise.all(apps.map(restartApp));
 
-      expect(restartedApps.map(getShownData)).toEqual(apps.map(getShownData));
+      expect(restartedApps.map(getInMemoryData)).toEqual(apps.map(getInMemoryData));
     }),
   );
 });
 
 test("the hosted party stays valid, with unique guest names", async () => {
-  await assertSequences((club, steps) =>
-    runSteps(club, steps, () => {
-      const party = getParty(club.host);
+  await assertSequences((simulation, steps) =>
+    runSteps(simulation, steps, () => {
+      const party = getParty(simulation.host);
       const nameKeys = party.guests.map(({ name }) => normalizeGuestName(name));
 
       expect(validateParty(party, NOW).errors).toEqual({});
@@ -63,9 +65,9 @@ test("the hosted party stays valid, with unique guest names", async () => {
 });
 
 test("the revision rises by 1 exactly when a field of the code changes", async () => {
-  await assertSequences((club, steps) =>
-    runSteps(club, steps, (previousParty) => {
-      const party = getParty(club.host);
+  await assertSequences((simulation, steps) =>
+    runSteps(simulation, steps, (previousParty) => {
+      const party = getParty(simulation.host);
       const isEdited = serializeCodeFields(party) !== serializeCodeFields(previousParty);
 
       expect(party.revision - previousParty.revision).toBe(Number(isEdited));
@@ -74,15 +76,15 @@ test("the revision rises by 1 exactly when a field of the code changes", async (
 });
 
 test("one final exchange of codes gives the host every guest's current reply", async () => {
-  await assertSequences(async (club, steps) => {
-    await runSteps(club, steps);
+  await assertSequences(async (simulation, steps) => {
+    await runSteps(simulation, steps);
 
-    await exchangeCodes(club);
+    await exchangeCodes(simulation);
 
-    const { guests, revision } = getParty(club.host);
-    const deviceIds = club.guests.map((app) => app.preferences.state.getState().deviceId);
+    const { guests, revision } = getParty(simulation.host);
+    const deviceIds = simulation.guests.map((app) => app.preferences.state.getState().deviceId);
     expect(deviceIds.map((deviceId) => findGuestByDevice(guests, deviceId))).toMatchObject(
-      club.guests.map((app) => ({ rsvp: getParty(app).myRsvp, replyRevision: revision })),
+      simulation.guests.map((app) => ({ rsvp: getParty(app).myRsvp, replyRevision: revision })),
     );
   });
 });

@@ -2,22 +2,24 @@ import * as fc from "fast-check";
 
 import { decodeQrText, encodeQrText } from "@/model/qr-codec";
 import { createTextArbitrary, PROPERTY_OPTIONS, replyArbitrary } from "@/test/model/arbitraries";
-import { buildGuests } from "@/test/model/party-builders";
 import { getParty, launchApp, restartApp, scanAndJoin } from "@/test/store/store-support";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
   buildJoinedParty,
   buildPartyDetails,
+  buildPartyLink,
   buildPartyPayload,
+  buildRsvpLink,
   buildRsvpPayload,
-  buildUuid,
   DEVICE_ID,
+  OTHER_DEVICE_ID,
   PARTY_ID,
 } from "@/test/support/builders";
 
-const PARTY_CODE = encodeQrText(buildPartyPayload({ rev: 2 }));
-const RSVP_CODE = encodeQrText(buildRsvpPayload());
+const PARTY_CODE = buildPartyLink({ rev: 2 });
+const RSVP_CODE = buildRsvpLink();
 
 test.each([
   [{ kind: "invitation" }, PARTY_CODE, []],
@@ -31,7 +33,7 @@ test.each([
   [
     { kind: "nameConflict" },
     RSVP_CODE,
-    [buildHostedParty({ guests: [buildGuest({ deviceId: buildUuid(3) })] })],
+    [buildHostedParty({ guests: [buildGuest({ deviceId: OTHER_DEVICE_ID })] })],
   ],
   [{ reason: "guestListFull" }, RSVP_CODE, [buildHostedParty({ guests: buildGuests(50) })]],
 ])("applyScan writes nothing for the result %j", async (expectedResult, code, parties) => {

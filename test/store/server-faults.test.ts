@@ -1,19 +1,16 @@
 import { getListResource } from "@/store/resources";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
-import { readTables } from "@/test/services/database/read-tables";
 import { getEntry, launchApp } from "@/test/store/store-support";
+import { setUpJikanServer } from "@/test/support/jikan-server";
+import { readTables } from "@/test/support/read-tables";
 
 const TOP_LIST = getListResource("top", 1);
 
-let jikanServer;
+const jikanServer = setUpJikanServer();
 let app;
 
 beforeEach(async () => {
-  jikanServer = await startFakeJikanServer();
   app = await launchApp({ jikanServer });
 });
-
-afterEach(() => jikanServer.close());
 
 describe.each([
   ["delay", "timeout", { timeoutMs: 100 }],

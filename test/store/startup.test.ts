@@ -22,7 +22,7 @@ test("a database that does not open fails the launch as databaseUnavailable", as
   expect(await phone.openStores().catch(getStartupFailure)).toBe("databaseUnavailable");
 });
 
-test("an action before the first load builds on the stored data", async () => {
+test("an action before the first load is applied to the stored data", async () => {
   const stores = await phone.openStores();
 
   await stores.parties.addGuest(PARTY_ID, "Sam");

@@ -30,7 +30,7 @@ export function getEntry(app, resource) {
 }
 
 /** Copies the user's data from the stores. */
-export function getShownData(app) {
+export function getInMemoryData(app) {
   return {
     parties: new Map(app.parties.state.getState().parties),
     watchlist: new Map(app.watchlist.state.getState().itemsById),
@@ -54,13 +54,13 @@ export async function scanAndJoin(app, code, reply) {
     await app.parties.joinParty(readInvitation(result.payload), reply);
 }
 
-/** Resolves once the next response has arrived, to a function that delivers it to the app. */
+/** Resolves once the next response is received, to a function that delivers it to the app. */
 export function deferNextResponse({ services }) {
   const sendRequest = services.fetch.getMockImplementation();
-  return new Promise((resolveArrival) => {
+  return new Promise((resolve) => {
     services.fetch.mockImplementationOnce(async (url) => {
       const response = await sendRequest(url);
-      await new Promise((deliverResponse) => resolveArrival(deliverResponse));
+      await new Promise((deliverResponse) => resolve(deliverResponse));
       return response;
     });
   });

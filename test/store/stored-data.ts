@@ -5,10 +5,11 @@ import {
   buildUuid,
   buildWatchlistItem,
   DEVICE_ID,
+  OTHER_DEVICE_ID,
 } from "@/test/support/builders";
 
 export const JOINED_PARTY_ID = buildUuid(10);
-export const STORED_GUEST = buildGuest({ name: "Ana", deviceId: buildUuid(3), replySeq: 1 });
+export const STORED_GUEST = buildGuest({ name: "Ana", deviceId: OTHER_DEVICE_ID, replySeq: 1 });
 export const STORED_ITEM = buildWatchlistItem();
 
 /** Options for `launchApp` that put rows in every table of user data. */

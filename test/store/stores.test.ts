@@ -1,22 +1,24 @@
 import { DEFAULT_PREFERENCES } from "@/model/preferences.model";
 import { getListResource } from "@/store/resources";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
-import { readTables } from "@/test/services/database/read-tables";
-import { deferNextResponse, getShownData, launchApp, restartApp } from "@/test/store/store-support";
+import {
+  deferNextResponse,
+  getInMemoryData,
+  launchApp,
+  restartApp,
+} from "@/test/store/store-support";
 import { STORED_DATA } from "@/test/store/stored-data";
 import { DEVICE_ID } from "@/test/support/builders";
+import { setUpJikanServer } from "@/test/support/jikan-server";
+import { readAllRows, readTables } from "@/test/support/read-tables";
 
 const TOP_LIST = getListResource("top", 1);
 
-let jikanServer;
+const jikanServer = setUpJikanServer();
 let app;
 
 beforeEach(async () => {
-  jikanServer = await startFakeJikanServer();
   app = await launchApp({ jikanServer, ...STORED_DATA });
 });
-
-afterEach(() => jikanServer.close());
 
 /** The keys of everything that is cached, in memory and in the database. */
 function getCachedKeys() {
@@ -39,9 +41,9 @@ describe.each([
   });
 
   test("discards a response that is in flight", async () => {
-    const arrival = deferNextResponse(app);
+    const deferredResponse = deferNextResponse(app);
     const load = app.cache.loadResource(TOP_LIST);
-    const deliverResponse = await arrival;
+    const deliverResponse = await deferredResponse;
 
     await runAction();
     deliverResponse();
@@ -50,7 +52,7 @@ describe.each([
     expect(getCachedKeys()).toEqual([]);
   });
 
-  test("discards a response that is shown and not yet stored", async () => {
+  test("discards a response that is in memory and not yet in the database", async () => {
     const action = new Promise((resolve) => {
       const unsubscribe = app.cache.state.subscribe(() => {
         unsubscribe();
@@ -71,42 +73,37 @@ test.each(["clearCache", "eraseAllData"])("%s clears the image cache", async (ac
 });
 
 test("clearing the cache keeps parties, the watchlist and preferences", async () => {
-  const shownData = getShownData(app);
+  const initialData = getInMemoryData(app);
 
   await app.clearCache();
 
-  expect(getShownData(await restartApp(app))).toEqual(shownData);
+  expect(getInMemoryData(await restartApp(app))).toEqual(initialData);
 });
 
 describe("erasing all data", () => {
   beforeEach(() => app.eraseAllData());
 
   test("leaves no row in any table", () => {
-    expect(Object.values(readTables(app.connection)).flat()).toEqual([]);
+    expect(readAllRows(app.connection)).toEqual([]);
   });
 
   test("leaves the stores as on the first launch, with a new deviceId", () => {
-    expect(getShownData(app)).toEqual({
+    expect(getInMemoryData(app)).toEqual({
       parties: new Map(),
       watchlist: new Map(),
       preferences: { ...DEFAULT_PREFERENCES, deviceId: expect.not.stringMatching(DEVICE_ID) },
     });
   });
 
-  test("resets the interface state", () => {
+  test("resets the UI state", () => {
     expect(app.ui.state.getState().eraseCount).toBe(1);
   });
 });
 
 describe("after another data source is selected", () => {
-  let otherServer;
+  const otherServer = setUpJikanServer();
 
-  beforeEach(async () => {
-    otherServer = await startFakeJikanServer();
-    await app.selectDataSource(otherServer.baseUrl);
-  });
-
-  afterEach(() => otherServer.close());
+  beforeEach(() => app.selectDataSource(otherServer.baseUrl));
 
   test("requests go to it", async () => {
     await app.cache.loadResource(TOP_LIST);

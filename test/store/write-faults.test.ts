@@ -1,30 +1,29 @@
-import { encodeQrText } from "@/model/qr-codec";
-import { buildTitles } from "@/test/model/party-builders";
-import { readTables } from "@/test/services/database/read-tables";
-import { getShownData, restartApp } from "@/test/store/store-support";
+import { getInMemoryData, restartApp } from "@/test/store/store-support";
 import { JOINED_PARTY_ID, STORED_DATA, STORED_GUEST, STORED_ITEM } from "@/test/store/stored-data";
 import {
   buildGuest,
   buildInvitation,
   buildPartyDetails,
-  buildPartyPayload,
+  buildPartyLink,
   buildPartyTitle,
-  buildRsvpPayload,
+  buildRsvpLink,
   buildSnapshot,
+  buildTitles,
   buildUuid,
   buildWatchlistItem,
   NOW,
   PARTY_ID,
 } from "@/test/support/builders";
+import { readTables } from "@/test/support/read-tables";
 import { createTestPhone } from "@/test/support/test-phone";
 
 const NEW_ID = buildUuid(20);
 const NEW_DETAILS = buildPartyDetails({ locationLabel: "Club room", titles: buildTitles(2) });
 const NEW_SNAPSHOT = buildSnapshot({ malId: 1 });
 const POSTER_SOURCE = buildPartyTitle({ imageUrl: "https://images.invalid/30.jpg" });
-const UPDATE_CODE = encodeQrText(buildPartyPayload({ id: JOINED_PARTY_ID, rev: 2 }));
-const REPLY_CODE = encodeQrText(buildRsvpPayload());
-const CONFLICT_CODE = encodeQrText(buildRsvpPayload({ name: STORED_GUEST.name }));
+const UPDATE_CODE = buildPartyLink({ id: JOINED_PARTY_ID, rev: 2 });
+const REPLY_CODE = buildRsvpLink();
+const CONFLICT_CODE = buildRsvpLink({ name: STORED_GUEST.name });
 
 const WRITE_ACTIONS = {
   createParty: ({ parties }) => parties.createParty(NEW_ID, NEW_DETAILS),
@@ -77,7 +76,7 @@ async function launchSeededApp() {
 }
 
 function captureState(app) {
-  return { shown: getShownData(app), tables: readTables(app.connection) };
+  return { inMemoryData: getInMemoryData(app), tables: readTables(app.connection) };
 }
 
 /** Runs the action on a new phone whose statement at `statementIndex` fails, and then again. */
@@ -100,9 +99,9 @@ describe.each(Object.entries(WRITE_ACTIONS))("%s", (_, runAction) => {
     await runAction(app);
   });
 
-  test("stores a change that survives a restart", async () => {
+  test("persists its change across a restart", async () => {
     expect(readTables(app.connection)).not.toEqual(initialState.tables);
-    expect(getShownData(await restartApp(app))).toEqual(getShownData(app));
+    expect(getInMemoryData(await restartApp(app))).toEqual(getInMemoryData(app));
   });
 
   test("rejects, changes nothing and can be retried, whichever statement fails", async () => {

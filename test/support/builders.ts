@@ -1,8 +1,14 @@
+import { encodeQrText } from "@/model/qr-codec";
+
 /** Wednesday, 12:00 in America/New_York. */
 export const NOW = new Date("2027-03-10T17:00:00.000Z");
 
+/** Friday, March 5 at 19:00 in America/New_York, five days before `NOW`. */
+export const PAST_START = "2027-03-06T00:00:00.000Z";
+
 export const PARTY_ID = buildUuid(1);
 export const DEVICE_ID = buildUuid(2);
+export const OTHER_DEVICE_ID = buildUuid(3);
 
 export function buildUuid(number) {
   return `00000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
@@ -59,6 +65,10 @@ export function buildPartyTitle(overrides = {}) {
     episodeRange: null,
     ...overrides,
   };
+}
+
+export function buildTitles(count, overrides = {}) {
+  return buildList(count, (malId) => buildPartyTitle({ malId, ...overrides }));
 }
 
 /** Starts on Friday at 19:00 in America/New_York, two days after `NOW`. */
@@ -119,6 +129,21 @@ export function buildGuest({ name = "Ben", ...overrides } = {}) {
   };
 }
 
+export function buildGuests(count, overrides = {}) {
+  return buildList(count, (number) => buildGuest({ name: `Guest ${number}`, ...overrides }));
+}
+
+/** Returns the guest that a scan of the default `buildRsvpLink()` stores. */
+export function buildScannedGuest(overrides = {}) {
+  return buildGuest({
+    rsvp: "going",
+    deviceId: DEVICE_ID,
+    replySeq: 100,
+    replyRevision: 1,
+    ...overrides,
+  });
+}
+
 export function buildPartyPayload(overrides = {}) {
   return {
     v: 1,
@@ -145,6 +170,24 @@ export function buildRsvpPayload(overrides = {}) {
     deviceId: DEVICE_ID,
     seq: 100,
     rev: 1,
+    ...overrides,
+  };
+}
+
+export function buildPartyLink(overrides = {}) {
+  return encodeQrText(buildPartyPayload(overrides));
+}
+
+export function buildRsvpLink(overrides = {}) {
+  return encodeQrText(buildRsvpPayload(overrides));
+}
+
+export function buildScanContext(parties, overrides = {}) {
+  return {
+    parties: new Map(parties.map((party) => [party.id, party])),
+    now: NOW,
+    newGuestId: "new-guest",
+    nextSeq: 200,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-// The app's timeouts, such as a toast's, can outlast a test file and keep Jest from exiting.
+// A timeout that is pending after a test file, such as a toast's, prevents Jest from exiting.
 const nodeSetTimeout = setTimeout;
 const nodeClearTimeout = clearTimeout;
 const timeouts = [];

@@ -1,17 +1,5 @@
 import { act } from "@testing-library/react-native";
 
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
-
-/** Starts a server for each test. The returned object always refers to the current one. */
-export function setUpJikanServer() {
-  const jikanServer = {};
-  beforeEach(async () => {
-    Object.assign(jikanServer, await startFakeJikanServer());
-  });
-  afterEach(() => jikanServer.close());
-  return jikanServer;
-}
-
 /** Returns the URLs that `phone` has requested and that match `urlPattern`, in order. */
 export function getRequestedUrls(phone, urlPattern = /./) {
   return phone.services.fetch.mock.calls.map(([url]) => url).filter((url) => urlPattern.test(url));
@@ -19,7 +7,7 @@ export function getRequestedUrls(phone, urlPattern = /./) {
 
 /**
  * Defers the responses whose URL matches `urlPattern`, and returns the function that delivers
- * them. They ignore an abort, like a response that has already reached the phone.
+ * them. They ignore an abort, like a response that has already been received.
  */
 export function deferResponses(phone, urlPattern = /./) {
   const sendRequest = phone.services.fetch.getMockImplementation();

@@ -37,8 +37,8 @@ function isOnCurrentScreen(element) {
   return !tabHost || tabHost.props.navStateRequest.selectedScreenKey === tab.props.screenKey;
 }
 
-/** Picks the match that a user reaches: in the open sheet, or else the last on the current screen. */
-function getTopmost(elements, description) {
+/** Returns the last of `elements` in the open sheet, or else the last on the current screen. */
+function getTopmostElement(elements, description) {
   const element =
     elements.findLast((candidate) => queryClosest(candidate, isSheet)) ??
     elements.findLast(isOnCurrentScreen);
@@ -54,7 +54,7 @@ function getSheet() {
 
 function findButton(name) {
   return waitFor(() =>
-    getTopmost(screen.getAllByRole("button", { name }), `button with name "${name}"`),
+    getTopmostElement(screen.getAllByRole("button", { name }), `button with name "${name}"`),
   );
 }
 
@@ -95,7 +95,7 @@ export async function selectTab(label) {
 
 export async function selectSegment(label) {
   const labelElement = await waitFor(() =>
-    getTopmost(
+    getTopmostElement(
       querySegmentLabels().filter((element) => element.props.text === label),
       `segment with label "${label}"`,
     ),
@@ -108,7 +108,8 @@ export async function selectSegment(label) {
 
 /** Returns the label of the selected segment. */
 export function getSelectedSegment() {
-  return getTopmost(querySegmentLabels().filter(isSegmentSelected), "selected segment").props.text;
+  return getTopmostElement(querySegmentLabels().filter(isSegmentSelected), "selected segment").props
+    .text;
 }
 
 /** `menuName` is the accessible name of the button that opens the menu. */

@@ -10,7 +10,7 @@ export async function openScreen(url, phoneOptions) {
   return phone;
 }
 
-/** Quits the running app and launches it at `url`, so only the database carries over. */
+/** Unmounts the app and launches it at `url`, so only the database persists. */
 export async function relaunchApp(phone, url) {
   await screen.unmountAsync();
   await renderApp(phone, url);

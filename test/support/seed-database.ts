@@ -4,7 +4,7 @@ import { writeParty } from "@/services/database/party-repository";
 import { writePreferences } from "@/services/database/preferences-repository";
 import { writeWatchlistItem } from "@/services/database/watchlist-repository";
 
-/** Stores what an earlier launch would have left, and clears the statement log. */
+/** Writes `parties`, `watchlist` and `preferences` to `connection`, and clears the statement log. */
 export async function seedDatabase(connection, { parties = [], watchlist = [], preferences = {} }) {
   await migrateDatabase(connection);
   await runTransaction(connection, async () => {

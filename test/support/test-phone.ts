@@ -14,8 +14,8 @@ async function rejectRequest(url) {
 }
 
 /**
- * One phone: a database that survives restarts, a clock fixed at `NOW`, and `Services` whose
- * device calls are Jest mocks. Without `jikanServer`, every request fails as a network error.
+ * One phone: a database that persists across launches, a clock fixed at `NOW`, and `Services` whose
+ * device calls are Jest mocks. Without `jikanServer`, every request fails with a network error.
  */
 export async function createTestPhone({ jikanServer, ...storedData } = {}) {
   const connection = await createTestConnection();

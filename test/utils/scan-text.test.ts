@@ -37,7 +37,7 @@ test("a name conflict states the stored reply and the scanned one", () => {
 test.each([
   ["Sam 2", ["Same person", "Add as Sam 2"]],
   [null, ["Same person"]],
-])("a name conflict with the free name %p offers %j", (uniqueName, expectedLabels) => {
+])("a name conflict with uniqueName %p offers %j", (uniqueName, expectedLabels) => {
   const { actions } = describeConflict(t, { ...CONFLICT, uniqueName });
 
   expect(actions.map(({ label }) => label)).toEqual(expectedLabels);

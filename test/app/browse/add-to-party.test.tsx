@@ -1,7 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { subDays } from "date-fns";
 
-import { readTables } from "@/test/services/database/read-tables";
 import {
   buildHostedParty,
   buildJoinedParty,
@@ -11,9 +10,10 @@ import {
   NOW,
   PARTY_ID,
 } from "@/test/support/builders";
-import { setUpJikanServer } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { finishSheetClosing, pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { getTexts } from "@/test/support/screen-queries";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
@@ -96,16 +96,25 @@ test("opens the editor with the title on New party", async () => {
   expect(await screen.findByLabelText("Remove Cowboy Bebop")).toBeOnTheScreen();
 });
 
-test("reports a failed write in the sheet and leaves the party unchanged until a retry", async () => {
-  const phone = await openSheet([buildHostedParty()]);
-  failNextWrite(phone, "party_titles");
+describe("after a failed write", () => {
+  let phone;
 
-  await pressButton(PARTY_NAME);
-  expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-  expect(readPartyTitles(phone)).toEqual(["Neon Genesis Evangelion"]);
+  beforeEach(async () => {
+    phone = await openSheet([buildHostedParty()]);
+    failNextWrite(phone, "party_titles");
+    await pressButton(PARTY_NAME);
+  });
 
-  await pressButton(PARTY_NAME);
-  expect(readPartyTitles(phone)).toContain("Cowboy Bebop");
+  test("shows the error and leaves the party unchanged", () => {
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(readPartyTitles(phone)).toEqual(["Neon Genesis Evangelion"]);
+  });
+
+  test("a retry adds the title", async () => {
+    await pressButton(PARTY_NAME);
+
+    expect(readPartyTitles(phone)).toContain("Cowboy Bebop");
+  });
 });
 
 test("shows a failed read as an error until Retry", async () => {

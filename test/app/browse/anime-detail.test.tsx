@@ -1,6 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { readTables } from "@/test/services/database/read-tables";
 import {
   buildHostedParty,
   buildPartyTitle,
@@ -8,21 +7,24 @@ import {
   buildWatchlistItem,
   PARTY_ID,
 } from "@/test/support/builders";
-import { getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { getRequestedUrls } from "@/test/support/jikan-requests";
+import {
+  FRIEREN_SYNOPSIS_PATTERN,
+  FRIEREN_TITLE,
+  FRIEREN_URL,
+  setUpJikanServer,
+} from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { getAnnouncements, getImageUrls, getTexts } from "@/test/support/screen-queries";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
-
-const FRIEREN_URL = "/anime/52991";
-const FRIEREN_TITLE = "Frieren: Beyond Journey's End";
-const SYNOPSIS_PATTERN = /^Frieren helped to save the world/;
 
 const jikanServer = setUpJikanServer();
 
 async function openFrieren(storedData) {
   const phone = await openScreen(FRIEREN_URL, { jikanServer, ...storedData });
-  await screen.findByText(SYNOPSIS_PATTERN);
+  await screen.findByText(FRIEREN_SYNOPSIS_PATTERN);
   return phone;
 }
 
@@ -60,11 +62,11 @@ describe("content", () => {
 
   test("collapses a long synopsis until Read more", async () => {
     await openFrieren();
-    expect(screen.getByText(SYNOPSIS_PATTERN).props.numberOfLines).toBeGreaterThan(0);
+    expect(screen.getByText(FRIEREN_SYNOPSIS_PATTERN).props.numberOfLines).toBeGreaterThan(0);
 
     await pressButton("Read more");
 
-    expect(screen.getByText(SYNOPSIS_PATTERN).props.numberOfLines).toBeUndefined();
+    expect(screen.getByText(FRIEREN_SYNOPSIS_PATTERN).props.numberOfLines).toBeUndefined();
     expect(screen.getByLabelText("Show less")).toBeOnTheScreen();
   });
 });
@@ -153,7 +155,7 @@ describe("errors", () => {
 
     await pressButton("Retry");
 
-    expect(await screen.findByText(SYNOPSIS_PATTERN)).toBeOnTheScreen();
+    expect(await screen.findByText(FRIEREN_SYNOPSIS_PATTERN)).toBeOnTheScreen();
     expect(await screen.findByText("Fern")).toBeOnTheScreen();
     expect(await screen.findByText("The Journey's End")).toBeOnTheScreen();
   });
@@ -179,7 +181,7 @@ describe("errors", () => {
     expect(screen.getByText(buildSnapshot().synopsis)).toBeOnTheScreen();
 
     await act(async () => phone.setOffline(false));
-    expect(await screen.findByText(SYNOPSIS_PATTERN)).toBeOnTheScreen();
+    expect(await screen.findByText(FRIEREN_SYNOPSIS_PATTERN)).toBeOnTheScreen();
   });
 });
 
@@ -203,13 +205,20 @@ describe("watchlist toggle", () => {
     expect(screen.getByLabelText("Undo")).toBeOnTheScreen();
   });
 
-  test("reports a failed write and leaves the title unsaved until a retry", async () => {
-    failNextWrite(await openFrieren(), "watchlist_items");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await openFrieren(), "watchlist_items");
+      await pressButton("Add to watchlist");
+    });
 
-    await pressButton("Add to watchlist");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton("Add to watchlist");
-    expect(screen.getByLabelText("In watchlist")).toBeOnTheScreen();
+    test("a retry saves the title", async () => {
+      await pressButton("Add to watchlist");
+
+      expect(screen.getByLabelText("In watchlist")).toBeOnTheScreen();
+    });
   });
 });

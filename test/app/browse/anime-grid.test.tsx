@@ -1,9 +1,9 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { readTables } from "@/test/services/database/read-tables";
-import { setUpJikanServer } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { renderApp } from "@/test/support/render-app";
 import { scrollListToIndex } from "@/test/support/scroll-list";
 import { createTestPhone } from "@/test/support/test-phone";

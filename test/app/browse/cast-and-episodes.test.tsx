@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { getRequestedUrls } from "@/test/support/jikan-requests";
+import { FRIEREN_URL, setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
 import { getImageUrls, getTexts } from "@/test/support/screen-queries";
 import { scrollListToIndex } from "@/test/support/scroll-list";
 
-const FRIEREN_URL = "/anime/52991";
 const CHARACTER_NAME = "Fern";
 const EPISODE_TITLE = "The Journey's End";
 

@@ -2,22 +2,22 @@ import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { addHours, addMinutes } from "date-fns";
 import { RefreshControl } from "react-native";
 
-import { readTables } from "@/test/services/database/read-tables";
 import {
   buildHostedParty,
   buildPartyTitle,
   buildWatchlistItem,
   NOW,
 } from "@/test/support/builders";
-import { deferResponses, getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { deferResponses, getRequestedUrls } from "@/test/support/jikan-requests";
+import { FRIEREN_TITLE, setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton, selectTab } from "@/test/support/native-controls";
 import { openScreen, relaunchApp } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { renderApp } from "@/test/support/render-app";
 import { getAnnouncements, getImageUrls } from "@/test/support/screen-queries";
 import { createTestPhone } from "@/test/support/test-phone";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
-const FRIEREN_TITLE = "Frieren: Beyond Journey's End";
 const SOURCE_DOWN_TITLE = "The anime data source isn’t answering";
 const TOP_LIST_PATTERN = /top\/anime\?sfw/;
 
@@ -221,16 +221,25 @@ describe("bookmarks", () => {
     expect(screen.getByLabelText("Undo")).toBeOnTheScreen();
   });
 
-  test("reports a failed write and leaves the title unsaved until a retry", async () => {
-    const phone = await openDiscover();
-    failNextWrite(phone, "watchlist_snapshots");
+  describe("after a failed write", () => {
+    let phone;
 
-    await pressButton(ADD_LABEL);
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(readTables(phone.connection).watchlist_items).toEqual([]);
+    beforeEach(async () => {
+      phone = await openDiscover();
+      failNextWrite(phone, "watchlist_snapshots");
+      await pressButton(ADD_LABEL);
+    });
 
-    await pressButton(ADD_LABEL);
-    expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
+    test("shows the error and stores nothing", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(readTables(phone.connection).watchlist_items).toEqual([]);
+    });
+
+    test("a retry saves the title", async () => {
+      await pressButton(ADD_LABEL);
+
+      expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
+    });
   });
 });
 

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-import { deferResponses, getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { deferResponses, getRequestedUrls } from "@/test/support/jikan-requests";
+import { FRIEREN_TITLE, setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen, relaunchApp } from "@/test/support/open-screen";
 import { renderApp } from "@/test/support/render-app";
@@ -9,7 +10,6 @@ import { scrollListToIndex } from "@/test/support/scroll-list";
 import { createTestPhone } from "@/test/support/test-phone";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
-const FRIEREN_TITLE = "Frieren: Beyond Journey's End";
 const PROMPT_TITLE = "Find your next show";
 
 const jikanServer = setUpJikanServer();
@@ -174,16 +174,25 @@ describe("paging", () => {
     expect(await screen.findByText(SECOND_PAGE_TITLE)).toBeOnTheScreen();
   });
 
-  test("keeps the first page when the second fails, and loads the second on Retry", async () => {
-    jikanServer.setFault("serverError", { pathPattern: /page=2/ });
+  describe("after the second page fails", () => {
+    beforeEach(async () => {
+      jikanServer.setFault("serverError", { pathPattern: /page=2/ });
+      await scrollToEndOfFirstPage();
+    });
 
-    await scrollToEndOfFirstPage();
-    expect(await screen.findByText("Couldn’t load")).toBeOnTheScreen();
-    expect(screen.getByText(FIRST_PAGE_TITLE)).toBeOnTheScreen();
+    test("shows the error and keeps the first page", async () => {
+      expect(await screen.findByText("Couldn’t load")).toBeOnTheScreen();
+      expect(screen.getByText(FIRST_PAGE_TITLE)).toBeOnTheScreen();
+    });
 
-    jikanServer.reset();
-    await pressButton("Retry");
-    expect(await screen.findByText(SECOND_PAGE_TITLE)).toBeOnTheScreen();
+    test("Retry loads the second page", async () => {
+      await screen.findByText("Couldn’t load");
+
+      jikanServer.reset();
+      await pressButton("Retry");
+
+      expect(await screen.findByText(SECOND_PAGE_TITLE)).toBeOnTheScreen();
+    });
   });
 });
 
@@ -251,14 +260,21 @@ describe("recent searches", () => {
     expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
   });
 
-  test("reports a failed Clear and keeps the list until a retry", async () => {
-    failNextWrite(await openSearch(["frieren"]), "preferences");
+  describe("after a failed Clear", () => {
+    beforeEach(async () => {
+      failNextWrite(await openSearch(["frieren"]), "preferences");
+      await pressButton("Clear recent searches");
+    });
 
-    await pressButton("Clear recent searches");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText("frieren")).toBeOnTheScreen();
+    test("shows the error and keeps the list", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText("frieren")).toBeOnTheScreen();
+    });
 
-    await pressButton("Clear recent searches");
-    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+    test("a retry clears the list", async () => {
+      await pressButton("Clear recent searches");
+
+      expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+    });
   });
 });

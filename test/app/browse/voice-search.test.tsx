@@ -3,7 +3,7 @@ import { EventEmitter } from "node:events";
 
 import { createSpeechRecognizer } from "@/services/device/speech-recognizer";
 import { changeAppState } from "@/test/support/app-state";
-import { setUpJikanServer } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { finishSheetClosing, pressButton, selectTab } from "@/test/support/native-controls";
 import { renderApp } from "@/test/support/render-app";
 import { getAnnouncements, getTexts } from "@/test/support/screen-queries";

@@ -1,23 +1,26 @@
 import { screen } from "@testing-library/react-native";
 
 import {
-  buildPartyLink,
-  buildRsvpLink,
-  buildScannedGuest,
-  OTHER_DEVICE_ID,
-  PARTY_URL,
-} from "@/test/app/parties/party-fixtures";
-import {
   enterText,
   getGuestRows,
   getShownPayload,
   getWriteStatements,
   openAsGuest,
   openAsHost,
+  PARTY_URL,
   pressButtonTwice,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
-import { buildHostedParty, buildJoinedParty, buildUuid, PARTY_ID } from "@/test/support/builders";
+import {
+  buildHostedParty,
+  buildJoinedParty,
+  buildPartyLink,
+  buildRsvpLink,
+  buildScannedGuest,
+  buildUuid,
+  OTHER_DEVICE_ID,
+  PARTY_ID,
+} from "@/test/support/builders";
 import { scanCode } from "@/test/support/camera";
 import { getSelectedSegment, pressButton, selectSegment } from "@/test/support/native-controls";
 import { openScreen, relaunchApp } from "@/test/support/open-screen";
@@ -89,20 +92,27 @@ describe("an update link", () => {
     expect(screen.getByText("Sam’s flat → Ana’s flat")).toBeOnTheScreen();
   });
 
-  test("stays open after a failed write, and updates the party on retry", async () => {
-    const phone = await openAsGuest(link);
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    let phone;
 
-    await pressButton("Update");
+    beforeEach(async () => {
+      phone = await openAsGuest(link);
+      failNextWrite(phone, "parties");
+      await pressButton("Update");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton("Update");
+    test("a retry updates the party", async () => {
+      await pressButton("Update");
 
-    expect(screen).toHavePathname(PARTY_URL);
-    expect(await readStoredParties(phone)).toMatchObject([
-      { locationLabel: "Ana’s flat", revision: 2 },
-    ]);
+      expect(screen).toHavePathname(PARTY_URL);
+      expect(await readStoredParties(phone)).toMatchObject([
+        { locationLabel: "Ana’s flat", revision: 2 },
+      ]);
+    });
   });
 });
 
@@ -127,22 +137,27 @@ describe("a reply link", () => {
     expect(getGuestRows()).toEqual(expectedRows);
   });
 
-  test("stays open after a failed write, and records the reply on retry", async () => {
-    const phone = await openAsHost(buildRsvpLink());
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openAsHost(buildRsvpLink());
+      failNextWrite(phone, "guests");
+      await pressButton("Record");
+    });
 
-    await pressButton("Record");
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("a retry records the reply", async () => {
+      await pressButton("Record");
 
-    await pressButton("Record");
-
-    expect(getGuestRows()).toEqual(["Ben: Going"]);
+      expect(getGuestRows()).toEqual(["Ben: Going"]);
+    });
   });
 });
 
 describe("Join Preview", () => {
-  test("shows the name, local time, place and episodes", async () => {
+  test("shows the name, local time, location and episodes", async () => {
     await openScreen(buildPartyLink({ ti: [[30, "Neon Genesis Evangelion", 1, 3]] }));
 
     expect(screen.getByText("Friday Mecha Night")).toBeOnTheScreen();
@@ -185,7 +200,7 @@ describe("Join Preview", () => {
     expect(getShownPayload()).toMatchObject({ partyId: PARTY_ID, name: "Ben", rsvp: "maybe" });
   });
 
-  test("remembers the guest's name for the next party", async () => {
+  test("prefills the guest's name for the next party", async () => {
     const phone = await openScreen(buildPartyLink());
     await submitJoinForm("Ben");
 
@@ -194,18 +209,25 @@ describe("Join Preview", () => {
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Ben");
   });
 
-  test("keeps the name and reply after a failed write, and joins on retry", async () => {
-    const phone = await openScreen(buildPartyLink());
-    await selectSegment("Maybe");
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    let phone;
 
-    await submitJoinForm("Ben");
+    beforeEach(async () => {
+      phone = await openScreen(buildPartyLink());
+      await selectSegment("Maybe");
+      failNextWrite(phone, "parties");
+      await submitJoinForm("Ben");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton("Join");
+    test("a retry joins with the same name and reply", async () => {
+      await pressButton("Join");
 
-    expect(await readStoredParties(phone)).toMatchObject([{ myName: "Ben", myRsvp: "maybe" }]);
+      expect(await readStoredParties(phone)).toMatchObject([{ myName: "Ben", myRsvp: "maybe" }]);
+    });
   });
 });
 

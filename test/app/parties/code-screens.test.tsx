@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { processColor } from "react-native";
 
 import keepAwakeModule from "@/node_modules/expo-keep-awake/src/ExpoKeepAwake";
-import { CODE_URL } from "@/test/app/parties/party-fixtures";
 import {
+  CODE_URL,
   getQrCodeProps,
   getShownPayload,
   openAsGuest,
@@ -51,11 +51,17 @@ describe("the party code", () => {
     );
   });
 
-  test("is a link, drawn black on white at error correction L with a quiet zone", async () => {
+  test("is a mirukai:// link", async () => {
     await openAsHost(CODE_URL);
 
-    const { value, color, backgroundColor, ecl, quietZone } = getQrCodeProps();
-    expect(value).toMatch(/^mirukai:\/\/code\/[\w-]+$/);
+    expect(getQrCodeProps().value).toMatch(/^mirukai:\/\/code\/[\w-]+$/);
+  });
+
+  test("is drawn black on white at error correction L with a quiet zone", async () => {
+    await openAsHost(CODE_URL);
+
+    const { color, backgroundColor, ecl, quietZone } = getQrCodeProps();
+
     expect([color, backgroundColor].map(processColor)).toEqual(
       ["black", "white"].map(processColor),
     );
@@ -125,7 +131,7 @@ describe.each([
     expect(screen.getByText("Couldn’t open the share sheet. Try again.")).toBeOnTheScreen();
   });
 
-  test("stays awake at full brightness", async () => {
+  test("holds the wake lock and full brightness", async () => {
     const phone = await openWithParty(CODE_URL);
 
     expect(getWakeLockCount()).toBe(1);

@@ -1,25 +1,28 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
-import { CODE_URL, EDITOR_URL, PARTY_URL } from "@/test/app/parties/party-fixtures";
 import {
+  CODE_URL,
+  EDITOR_URL,
   enterText,
   getButton,
   getQrCodeProps,
   getShownPayload,
   openAsHost,
+  PARTY_URL,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
 import { buildList, buildPartyTitle, buildWatchlistItem } from "@/test/support/builders";
-import { getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { getRequestedUrls } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { dismissSheet, finishSheetClosing, pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
 import { getTexts } from "@/test/support/screen-queries";
 
 const SEARCH_LABEL = "Search or type a title";
 
-function buildTitles(count, length = 0) {
+function buildNumberedTitles(count, minLength = 0) {
   return buildList(count, (malId) =>
-    buildPartyTitle({ malId, title: `Title ${malId}`.padEnd(length, "x") }),
+    buildPartyTitle({ malId, title: `Title ${malId}`.padEnd(minLength, "x") }),
   );
 }
 
@@ -120,7 +123,7 @@ describe("the picker", () => {
   });
 
   test("disables an eleventh title and says why", async () => {
-    await openAsHost(EDITOR_URL, { titles: buildTitles(10) });
+    await openAsHost(EDITOR_URL, { titles: buildNumberedTitles(10) });
     await pressButton(/^Add titles/);
 
     await enterText(SEARCH_LABEL, "Porco Rosso");
@@ -135,7 +138,7 @@ describe("the title list", () => {
     ["moveUp", [2, 1, 3]],
     ["moveDown", [1, 3, 2]],
   ])("saves the order after the %s accessibility action", async (actionName, expectedMalIds) => {
-    const phone = await openAsHost(EDITOR_URL, { titles: buildTitles(3) });
+    const phone = await openAsHost(EDITOR_URL, { titles: buildNumberedTitles(3) });
 
     await fireEventAsync(getButton("Reorder Title 2"), "accessibilityAction", {
       nativeEvent: { actionName },
@@ -147,7 +150,7 @@ describe("the title list", () => {
   });
 
   test("offers no move past either end", async () => {
-    await openAsHost(EDITOR_URL, { titles: buildTitles(2) });
+    await openAsHost(EDITOR_URL, { titles: buildNumberedTitles(2) });
 
     expect(getButton("Reorder Title 1").props.accessibilityActions).toMatchObject([
       { label: "Move down" },
@@ -158,7 +161,7 @@ describe("the title list", () => {
   });
 
   test("removes one title", async () => {
-    await openAsHost(EDITOR_URL, { titles: buildTitles(3) });
+    await openAsHost(EDITOR_URL, { titles: buildNumberedTitles(3) });
 
     await pressButton("Remove Title 2");
 
@@ -176,7 +179,7 @@ describe("the title list", () => {
 });
 
 describe("ten titles of 100 characters", () => {
-  const titles = buildTitles(10, 100);
+  const titles = buildNumberedTitles(10, 100);
 
   test("show a warning that does not block Save", async () => {
     await openAsHost(EDITOR_URL, { titles });

@@ -1,13 +1,14 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { EDITOR_URL, PARTY_URL } from "@/test/app/parties/party-fixtures";
 import {
   addTypedTitle,
+  EDITOR_URL,
   enterText,
   getButton,
   getLastDialog,
   getWriteStatements,
   openAsHost,
+  PARTY_URL,
   pickStart,
   pressButtonTwice,
   readPickerDate,
@@ -180,37 +181,51 @@ describe("Save", () => {
     expect(getWriteStatements(phone)).toEqual([]);
   });
 
-  test("keeps a new party's form after a failed write, and creates it on retry", async () => {
-    const phone = await openCompletedForm();
-    failNextWrite(phone, "party_titles");
+  describe("after a failed write of a new party", () => {
+    let phone;
 
-    await pressButton("Save");
+    beforeEach(async () => {
+      phone = await openCompletedForm();
+      failNextWrite(phone, "party_titles");
+      await pressButton("Save");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Party name")).toHaveDisplayValue("Ghibli Night");
+    test("shows the error and keeps the input", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByLabelText("Party name")).toHaveDisplayValue("Ghibli Night");
+    });
 
-    await pressButton("Save");
+    test("a retry creates the party", async () => {
+      await pressButton("Save");
 
-    expect(await readStoredParties(phone)).toMatchObject([
-      { name: "Ghibli Night", titles: [{ title: "Porco Rosso" }] },
-    ]);
+      expect(await readStoredParties(phone)).toMatchObject([
+        { name: "Ghibli Night", titles: [{ title: "Porco Rosso" }] },
+      ]);
+    });
   });
 
-  test("keeps an edit after a failed write, and stores it on retry", async () => {
-    const phone = await openAsHost(EDITOR_URL);
-    await enterText("Place", "Ana’s flat");
-    failNextWrite(phone, "parties");
+  describe("after a failed write of an edit", () => {
+    let phone;
 
-    await pressButton("Save");
+    beforeEach(async () => {
+      phone = await openAsHost(EDITOR_URL);
+      await enterText("Place", "Ana’s flat");
+      failNextWrite(phone, "parties");
+      await pressButton("Save");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Place")).toHaveDisplayValue("Ana’s flat");
+    test("shows the error and keeps the input", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByLabelText("Place")).toHaveDisplayValue("Ana’s flat");
+    });
 
-    await pressButton("Save");
+    test("a retry stores the edit", async () => {
+      await pressButton("Save");
 
-    expect(await readStoredParties(phone)).toMatchObject([
-      { locationLabel: "Ana’s flat", revision: 2 },
-    ]);
+      expect(await readStoredParties(phone)).toMatchObject([
+        { locationLabel: "Ana’s flat", revision: 2 },
+      ]);
+    });
   });
 });
 

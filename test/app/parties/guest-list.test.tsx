@@ -1,21 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import {
-  buildGuests,
-  buildRsvpLink,
-  buildScannedGuest,
-  PARTY_URL,
-} from "@/test/app/parties/party-fixtures";
-import {
   addGuest,
   enterText,
   getGuestRows,
   getWriteStatements,
   openAsHost,
+  PARTY_URL,
   pickStart,
   selectGuestAction,
 } from "@/test/app/parties/party-screens";
-import { buildGuest } from "@/test/support/builders";
+import { buildGuest, buildGuests, buildRsvpLink, buildScannedGuest } from "@/test/support/builders";
 import { scanCode } from "@/test/support/camera";
 import { finishSheetClosing, pressButton } from "@/test/support/native-controls";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
@@ -37,12 +32,19 @@ test("an empty list says how guests are added", async () => {
 });
 
 describe("adding a guest", () => {
-  test("lists them as invited, by name, and clears the field", async () => {
+  test("lists them as invited, sorted by name", async () => {
     await openGuestList();
 
     await addGuest("Ana");
 
     expect(getGuestRows()).toEqual(["Ana: Invited", "Ben: Invited"]);
+  });
+
+  test("clears the field", async () => {
+    await openGuestList();
+
+    await addGuest("Ana");
+
     expect(screen.getByLabelText("Add a guest by name")).toHaveDisplayValue("");
   });
 
@@ -69,18 +71,23 @@ describe("adding a guest", () => {
     expect(getWriteStatements(phone)).toEqual([]);
   });
 
-  test("keeps the name after a failed write, and adds it on retry", async () => {
-    const phone = await openGuestList([]);
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openGuestList([]);
+      failNextWrite(phone, "guests");
+      await addGuest("Ana");
+    });
 
-    await addGuest("Ana");
+    test("shows the error and adds no guest", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual([]);
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual([]);
+    test("a retry adds the same name", async () => {
+      await pressButton("Add");
 
-    await pressButton("Add");
-
-    expect(getGuestRows()).toEqual(["Ana: Invited"]);
+      expect(getGuestRows()).toEqual(["Ana: Invited"]);
+    });
   });
 });
 
@@ -95,18 +102,23 @@ describe("setting a reply", () => {
     expect(screen.getByLabelText("0, Invited")).toBeOnTheScreen();
   });
 
-  test("keeps the previous reply after a failed write, and changes it on retry", async () => {
-    const phone = await openGuestList();
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openGuestList();
+      failNextWrite(phone, "guests");
+      await selectGuestAction("Ben", "Going");
+    });
 
-    await selectGuestAction("Ben", "Going");
+    test("shows the error and keeps the previous reply", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    test("a retry changes the reply", async () => {
+      await selectGuestAction("Ben", "Going");
 
-    await selectGuestAction("Ben", "Going");
-
-    expect(getGuestRows()).toEqual(["Ben: Going"]);
+      expect(getGuestRows()).toEqual(["Ben: Going"]);
+    });
   });
 });
 
@@ -163,36 +175,46 @@ describe("renaming a guest", () => {
     expect(getGuestRows()).toEqual(["Ana: Invited", "Ben: Invited"]);
   });
 
-  test("keeps the new name in the sheet after a failed write, and stores it on retry", async () => {
-    const phone = await openGuestList();
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openGuestList();
+      failNextWrite(phone, "guests");
+      await submitNewName("Ben", "Benjamin");
+    });
 
-    await submitNewName("Ben", "Benjamin");
+    test("shows the error and lists the previous name", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    test("a retry stores the same new name", async () => {
+      await pressButton("Save");
+      await finishSheetClosing();
 
-    await pressButton("Save");
-    await finishSheetClosing();
-
-    expect(getGuestRows()).toEqual(["Benjamin: Invited"]);
+      expect(getGuestRows()).toEqual(["Benjamin: Invited"]);
+    });
   });
 });
 
 describe("removing a guest", () => {
-  test("keeps them after a failed write, and removes them on retry", async () => {
-    const phone = await openGuestList();
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openGuestList();
+      failNextWrite(phone, "guests");
+      await selectGuestAction("Ben", "Remove");
+    });
 
-    await selectGuestAction("Ben", "Remove");
+    test("shows the error and keeps the guest", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual(["Ben: Invited"]);
+    test("a retry removes the guest", async () => {
+      await selectGuestAction("Ben", "Remove");
 
-    await selectGuestAction("Ben", "Remove");
-
-    expect(screen.getByText("Removed Ben")).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual([]);
+      expect(screen.getByText("Removed Ben")).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual([]);
+    });
   });
 });
 
@@ -236,17 +258,22 @@ describe("Undo", () => {
     expect(screen.getByText("Couldn’t bring back Ben: The guest list is full")).toBeOnTheScreen();
   });
 
-  test("reports a failed write, and restores the guest on Retry", async () => {
-    const phone = await removeBen();
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await removeBen();
+      failNextWrite(phone, "guests");
+      await pressButton("Undo");
+    });
 
-    await pressButton("Undo");
+    test("shows the error and restores no guest", () => {
+      expect(screen.getByText("Couldn’t bring back Ben")).toBeOnTheScreen();
+      expect(getGuestRows()).toEqual([]);
+    });
 
-    expect(screen.getByText("Couldn’t bring back Ben")).toBeOnTheScreen();
-    expect(getGuestRows()).toEqual([]);
+    test("Retry restores the guest", async () => {
+      await pressButton("Retry");
 
-    await pressButton("Retry");
-
-    expect(getGuestRows()).toEqual(["Ben: Going"]);
+      expect(getGuestRows()).toEqual(["Ben: Going"]);
+    });
   });
 });

@@ -1,15 +1,16 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getSearchResource } from "@/store/resources";
-import { buildPartyLink, PARTY_URL } from "@/test/app/parties/party-fixtures";
-import { getWriteStatements, readStoredParties } from "@/test/app/parties/party-screens";
+import { getWriteStatements, PARTY_URL, readStoredParties } from "@/test/app/parties/party-screens";
 import {
   buildJoinedParty,
+  buildPartyLink,
   buildPartyTitle,
   buildSnapshot,
   buildWatchlistItem,
 } from "@/test/support/builders";
-import { getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { getRequestedUrls } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { openScreen } from "@/test/support/open-screen";
 import { renderApp } from "@/test/support/render-app";
 import { getImageUrls } from "@/test/support/screen-queries";
@@ -35,16 +36,25 @@ function disconnectPhone(phone) {
   };
 }
 
-test("a placeholder shows offline, and the poster replaces it once online", async () => {
-  const phone = await createTestPhone({ jikanServer, parties });
-  const reconnectPhone = disconnectPhone(phone);
-  await renderApp(phone, PARTY_URL);
-  expect(screen.getAllByText("NG", { includeHiddenElements: true })).not.toHaveLength(0);
-  expect(getPosterUrls()).toEqual([]);
+describe("offline", () => {
+  let reconnectPhone;
 
-  await reconnectPhone();
+  beforeEach(async () => {
+    const phone = await createTestPhone({ jikanServer, parties });
+    reconnectPhone = disconnectPhone(phone);
+    await renderApp(phone, PARTY_URL);
+  });
 
-  await waitFor(() => expect(getPosterUrls()).toContainEqual(POSTER_URL));
+  test("a title has a placeholder", () => {
+    expect(screen.getAllByText("NG", { includeHiddenElements: true })).not.toHaveLength(0);
+    expect(getPosterUrls()).toEqual([]);
+  });
+
+  test("the poster loads when the network returns", async () => {
+    await reconnectPhone();
+
+    await waitFor(() => expect(getPosterUrls()).toContainEqual(POSTER_URL));
+  });
 });
 
 test("a fetched poster is stored with the party after one request", async () => {

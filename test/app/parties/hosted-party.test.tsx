@@ -2,23 +2,25 @@ import { screen } from "@testing-library/react-native";
 
 import { decodeQrText } from "@/model/qr-codec";
 import {
-  buildGuests,
   CODE_URL,
-  EDITOR_URL,
-  PARTY_URL,
-  PAST_START,
-} from "@/test/app/parties/party-fixtures";
-import {
   confirmPartyAction,
+  EDITOR_URL,
   enterText,
   getGuestRows,
   getLastDialog,
   getShownPayload,
   getWriteStatements,
   openAsHost,
+  PARTY_URL,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
-import { buildGuest, buildPartyTitle, PARTY_ID } from "@/test/support/builders";
+import {
+  buildGuest,
+  buildGuests,
+  buildPartyTitle,
+  PARTY_ID,
+  PAST_START,
+} from "@/test/support/builders";
 import { pressButton, selectMenuItem } from "@/test/support/native-controls";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
@@ -29,7 +31,7 @@ async function openFromList(partyOverrides) {
 }
 
 describe("the detail", () => {
-  test("shows the local schedule, the place and the titles", async () => {
+  test("shows the local schedule, the location and the titles", async () => {
     await openAsHost(PARTY_URL, { addressNote: "Second floor" });
 
     expect(screen.getByText("Friday, March 12")).toBeOnTheScreen();
@@ -82,7 +84,7 @@ describe("Plan the next one", () => {
     expect(screen.getByLabelText("11, Invited")).toBeOnTheScreen();
   });
 
-  test("proposes the same place and the following episodes of a past party", async () => {
+  test("proposes the same location and the following episodes of a past party", async () => {
     const titles = [buildPartyTitle({ episodeRange: { first: 1, last: 3 } })];
     await openAsHost(PARTY_URL, { startsAt: PAST_START, titles });
 
@@ -111,7 +113,7 @@ describe("the share prompt", () => {
     expect(getShownPayload().rev).toBe(2);
   });
 
-  test("is gone after the new code was shown", async () => {
+  test("is hidden after the new code was shown", async () => {
     await openAsHost(PARTY_URL, { revision: 2 });
     await pressButton("Show QR");
 
@@ -139,18 +141,23 @@ describe("the share prompt", () => {
     expect(screen.getByText("Tell your guests")).toBeOnTheScreen();
   });
 
-  test("stays after a failed dismissal, and goes on retry", async () => {
-    const phone = await openAsHost(PARTY_URL, { revision: 2 });
-    failNextWrite(phone, "parties");
+  describe("after a failed dismissal", () => {
+    beforeEach(async () => {
+      const phone = await openAsHost(PARTY_URL, { revision: 2 });
+      failNextWrite(phone, "parties");
+      await pressButton("Dismiss");
+    });
 
-    await pressButton("Dismiss");
+    test("shows the error and keeps the prompt", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText("Tell your guests")).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText("Tell your guests")).toBeOnTheScreen();
+    test("a retry hides the prompt", async () => {
+      await pressButton("Dismiss");
 
-    await pressButton("Dismiss");
-
-    expect(screen.queryByText("Tell your guests")).not.toBeOnTheScreen();
+      expect(screen.queryByText("Tell your guests")).not.toBeOnTheScreen();
+    });
   });
 });
 
@@ -164,28 +171,42 @@ describe("cancellation", () => {
     expect(getWriteStatements(phone)).toEqual([]);
   });
 
-  test("closes the party to replies and prompts the host to tell the guests", async () => {
+  test("closes the party to replies", async () => {
     const phone = await openAsHost(PARTY_URL);
 
     await confirmPartyAction(phone, "Cancel party");
 
     expect(screen.getByText("This party is cancelled")).toBeOnTheScreen();
-    expect(screen.getByText("Tell your guests")).toBeOnTheScreen();
     expect(screen.queryByText("Scan replies")).not.toBeOnTheScreen();
   });
 
-  test("leaves the party upcoming after a failed write, and cancels it on retry", async () => {
+  test("shows the share prompt", async () => {
     const phone = await openAsHost(PARTY_URL);
-    failNextWrite(phone, "parties");
 
     await confirmPartyAction(phone, "Cancel party");
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.queryByText("This party is cancelled")).not.toBeOnTheScreen();
+    expect(screen.getByText("Tell your guests")).toBeOnTheScreen();
+  });
 
-    await confirmPartyAction(phone, "Cancel party");
+  describe("after a failed write", () => {
+    let phone;
 
-    expect(await readStoredParties(phone)).toMatchObject([{ isCancelled: true, revision: 2 }]);
+    beforeEach(async () => {
+      phone = await openAsHost(PARTY_URL);
+      failNextWrite(phone, "parties");
+      await confirmPartyAction(phone, "Cancel party");
+    });
+
+    test("shows the error and leaves the party upcoming", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.queryByText("This party is cancelled")).not.toBeOnTheScreen();
+    });
+
+    test("a retry cancels the party", async () => {
+      await confirmPartyAction(phone, "Cancel party");
+
+      expect(await readStoredParties(phone)).toMatchObject([{ isCancelled: true, revision: 2 }]);
+    });
   });
 
   test("is reverted by Restore party", async () => {
@@ -197,18 +218,25 @@ describe("cancellation", () => {
     expect(screen.queryByText("This party is cancelled")).not.toBeOnTheScreen();
   });
 
-  test("stays after a failed restore, and is reverted on retry", async () => {
-    const phone = await openAsHost(PARTY_URL, { isCancelled: true });
-    failNextWrite(phone, "parties");
+  describe("after a failed restore", () => {
+    let phone;
 
-    await pressButton("Restore party");
+    beforeEach(async () => {
+      phone = await openAsHost(PARTY_URL, { isCancelled: true });
+      failNextWrite(phone, "parties");
+      await pressButton("Restore party");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText("This party is cancelled")).toBeOnTheScreen();
+    test("shows the error and leaves the party cancelled", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText("This party is cancelled")).toBeOnTheScreen();
+    });
 
-    await pressButton("Restore party");
+    test("a retry restores the party", async () => {
+      await pressButton("Restore party");
 
-    expect(await readStoredParties(phone)).toMatchObject([{ isCancelled: false, revision: 2 }]);
+      expect(await readStoredParties(phone)).toMatchObject([{ isCancelled: false, revision: 2 }]);
+    });
   });
 });
 
@@ -246,17 +274,24 @@ describe("deletion", () => {
     expect(screen.getByText("No parties yet")).toBeOnTheScreen();
   });
 
-  test("keeps the party listed after a failed write, and removes it on retry", async () => {
-    const phone = await openFromList();
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    let phone;
 
-    await confirmPartyAction(phone, "Delete");
+    beforeEach(async () => {
+      phone = await openFromList();
+      failNextWrite(phone, "parties");
+      await confirmPartyAction(phone, "Delete");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton(/Friday Mecha Night/);
-    await confirmPartyAction(phone, "Delete");
+    test("a retry from the list deletes the party", async () => {
+      await pressButton(/Friday Mecha Night/);
+      await confirmPartyAction(phone, "Delete");
 
-    expect(await readStoredParties(phone)).toEqual([]);
+      expect(await readStoredParties(phone)).toEqual([]);
+    });
   });
 });

@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildPartyLink, PARTY_URL, PAST_START } from "@/test/app/parties/party-fixtures";
 import {
   confirmPartyAction,
   enterText,
@@ -8,9 +7,17 @@ import {
   getShownPayload,
   getWriteStatements,
   openAsGuest,
+  PARTY_URL,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
-import { buildPartyTitle, buildRsvpPayload, DEVICE_ID, NOW } from "@/test/support/builders";
+import {
+  buildPartyLink,
+  buildPartyTitle,
+  buildRsvpPayload,
+  DEVICE_ID,
+  NOW,
+  PAST_START,
+} from "@/test/support/builders";
 import { scanCode } from "@/test/support/camera";
 import {
   finishSheetClosing,
@@ -60,7 +67,7 @@ describe("the detail", () => {
   test.each([
     ["This party is cancelled", { isCancelled: true }],
     ["Ended", { startsAt: PAST_START }],
-  ])("takes no reply when it shows %j", async (expectedText, overrides) => {
+  ])("accepts no reply when it shows %j", async (expectedText, overrides) => {
     await openAsGuest(PARTY_URL, overrides);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -125,17 +132,22 @@ describe("a rescan", () => {
     expect(screen.getByText("This party is cancelled")).toBeOnTheScreen();
   });
 
-  test("stays in the scanner after a failed write, and updates on Retry", async () => {
-    const phone = await openAsGuest(PARTY_URL);
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openAsGuest(PARTY_URL);
+      failNextWrite(phone, "parties");
+      await rescanParty({ l: "Ana’s flat" });
+    });
 
-    await rescanParty({ l: "Ana’s flat" });
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("Retry updates the party", async () => {
+      await pressButton("Retry");
 
-    await pressButton("Retry");
-
-    expect(screen.getByText("Sam’s flat → Ana’s flat")).toBeOnTheScreen();
+      expect(screen.getByText("Sam’s flat → Ana’s flat")).toBeOnTheScreen();
+    });
   });
 });
 
@@ -150,18 +162,25 @@ describe("changing the reply", () => {
     );
   });
 
-  test("reverts the selection after a failed write, and changes it on retry", async () => {
-    const phone = await openAsGuest(PARTY_URL);
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openAsGuest(PARTY_URL);
+      failNextWrite(phone, "parties");
+      await selectSegment("Maybe");
+    });
 
-    await selectSegment("Maybe");
+    test("shows the error and reverts the selection", async () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      await waitFor(() => expect(getSelectedSegment()).toBe("Going"));
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    await waitFor(() => expect(getSelectedSegment()).toBe("Going"));
+    test("a retry changes the reply", async () => {
+      await waitFor(() => expect(getSelectedSegment()).toBe("Going"));
 
-    await selectSegment("Maybe");
+      await selectSegment("Maybe");
 
-    expect(getShownPayload().rsvp).toBe("maybe");
+      expect(getShownPayload().rsvp).toBe("maybe");
+    });
   });
 });
 
@@ -184,17 +203,24 @@ describe("changing the name", () => {
     expect(getWriteStatements(phone)).toEqual([]);
   });
 
-  test("keeps the input after a failed write, and stores it on retry", async () => {
-    const phone = await openAsGuest(PARTY_URL);
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    let phone;
 
-    await submitNewName("Benjamin");
+    beforeEach(async () => {
+      phone = await openAsGuest(PARTY_URL);
+      failNextWrite(phone, "parties");
+      await submitNewName("Benjamin");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton("Save");
+    test("a retry stores the same name", async () => {
+      await pressButton("Save");
 
-    expect(await readStoredParties(phone)).toMatchObject([{ myName: "Benjamin" }]);
+      expect(await readStoredParties(phone)).toMatchObject([{ myName: "Benjamin" }]);
+    });
   });
 });
 
@@ -229,19 +255,26 @@ describe("leaving", () => {
     expect(await readStoredParties(phone)).toEqual([]);
   });
 
-  test("keeps the party listed after a failed write, and removes it on retry", async () => {
-    const phone = await openAsGuest("/parties");
-    await selectSegment("Joined");
-    await pressButton(/Friday Mecha Night/);
-    failNextWrite(phone, "parties");
+  describe("after a failed write", () => {
+    let phone;
 
-    await confirmPartyAction(phone, "Leave party", "Leave");
+    beforeEach(async () => {
+      phone = await openAsGuest("/parties");
+      await selectSegment("Joined");
+      await pressButton(/Friday Mecha Night/);
+      failNextWrite(phone, "parties");
+      await confirmPartyAction(phone, "Leave party", "Leave");
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    });
 
-    await pressButton(/Friday Mecha Night/);
-    await confirmPartyAction(phone, "Leave party", "Leave");
+    test("a retry from the list removes the party", async () => {
+      await pressButton(/Friday Mecha Night/);
+      await confirmPartyAction(phone, "Leave party", "Leave");
 
-    expect(screen.getByText("No parties yet")).toBeOnTheScreen();
+      expect(screen.getByText("No parties yet")).toBeOnTheScreen();
+    });
   });
 });

@@ -1,16 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
-import { buildGuests, PARTY_URL, PAST_START } from "@/test/app/parties/party-fixtures";
-import { openAsHost } from "@/test/app/parties/party-screens";
+import { openAsHost, PARTY_URL } from "@/test/app/parties/party-screens";
 import { changeAppState } from "@/test/support/app-state";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
   buildJoinedParty,
   buildList,
   buildUuid,
   NOW,
+  PAST_START,
 } from "@/test/support/builders";
 import { queryCamera } from "@/test/support/camera";
 import {
@@ -67,7 +68,7 @@ describe("the list", () => {
     ]);
   });
 
-  test("shows a party's local time, place and reply counts", async () => {
+  test("shows a party's local time, location and reply counts", async () => {
     const guests = [...buildGuests(2, { rsvp: "going" }), buildGuest({ rsvp: "maybe" })];
 
     await openAsHost("/parties", { guests });

@@ -4,9 +4,13 @@ import QRCode from "react-native-qrcode-svg";
 
 import { decodeQrText } from "@/model/qr-codec";
 import { readParties } from "@/services/database/party-repository";
-import { buildHostedParty, buildJoinedParty, DEVICE_ID } from "@/test/support/builders";
+import { buildHostedParty, buildJoinedParty, DEVICE_ID, PARTY_ID } from "@/test/support/builders";
 import { pressButton, selectMenuItem } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+
+export const PARTY_URL = `/party/${PARTY_ID}`;
+export const CODE_URL = `${PARTY_URL}/code`;
+export const EDITOR_URL = `/party-editor?partyId=${PARTY_ID}`;
 
 const GUEST_MENU_SUFFIX = ". Change, rename or remove";
 

@@ -1,26 +1,24 @@
 import { screen } from "@testing-library/react-native";
 
 import {
-  buildGuests,
-  buildRsvpLink,
-  buildScannedGuest,
-  OTHER_DEVICE_ID,
-  PARTY_URL,
-  PAST_START,
-} from "@/test/app/parties/party-fixtures";
-import {
   getGuestRows,
   getLastDialog,
   getWriteStatements,
   openAsHost,
+  PARTY_URL,
   readStoredParties,
 } from "@/test/app/parties/party-screens";
 import {
   buildGuest,
+  buildGuests,
   buildHostedParty,
   buildJoinedParty,
   buildList,
+  buildRsvpLink,
+  buildScannedGuest,
   buildUuid,
+  OTHER_DEVICE_ID,
+  PAST_START,
 } from "@/test/support/builders";
 import { emitCameraFrames, queryCamera, scanCode } from "@/test/support/camera";
 import { pressButton } from "@/test/support/native-controls";
@@ -68,19 +66,24 @@ describe("a new guest's reply", () => {
     expect(screen.queryByText("Already recorded")).not.toBeOnTheScreen();
   });
 
-  test("is not confirmed after a failed write, and is recorded on Retry", async () => {
-    const phone = await openReplyScanner();
-    failNextWrite(phone, "guests");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      const phone = await openReplyScanner();
+      failNextWrite(phone, "guests");
+      await scanCode(buildRsvpLink());
+    });
 
-    await scanCode(buildRsvpLink());
+    test("shows the error and no confirmation", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.queryByText("1 reply scanned")).not.toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.queryByText("1 reply scanned")).not.toBeOnTheScreen();
+    test("Retry records the reply", async () => {
+      await pressButton("Retry");
 
-    await pressButton("Retry");
-
-    expect(screen.getByText("1 reply scanned")).toBeOnTheScreen();
-    expect(screen.queryByText(SAVE_FAILED_MESSAGE)).not.toBeOnTheScreen();
+      expect(screen.getByText("1 reply scanned")).toBeOnTheScreen();
+      expect(screen.queryByText(SAVE_FAILED_MESSAGE)).not.toBeOnTheScreen();
+    });
   });
 });
 
@@ -185,7 +188,7 @@ describe("a reply from a second phone's Sam", () => {
   const guests = [buildScannedGuest({ name: "Sam" })];
   const link = buildRsvpLink({ name: "Sam", rsvp: "no", deviceId: OTHER_DEVICE_ID, seq: 50 });
 
-  test("asks the host, and writes nothing when the dialog is cancelled", async () => {
+  test("opens the name conflict dialog", async () => {
     const phone = await openReplyScanner({ guests });
 
     await scanCode(link);
@@ -194,6 +197,13 @@ describe("a reply from a second phone's Sam", () => {
       title: "Is this the same Sam?",
       actionLabels: ["Same person", "Add as Sam 2"],
     });
+  });
+
+  test("writes nothing when the dialog is cancelled", async () => {
+    const phone = await openReplyScanner({ guests });
+
+    await scanCode(link);
+
     expect(getWriteStatements(phone)).toEqual([]);
   });
 
@@ -240,7 +250,7 @@ describe("a reply from a second phone's Sam", () => {
 });
 
 describe("a reply that is already recorded", () => {
-  test("names its party's date, which tells weekly parties apart", async () => {
+  test("names its party's date, which distinguishes weekly parties", async () => {
     await openReplyScanner({ guests: [buildScannedGuest()] });
 
     await scanCode(buildRsvpLink());

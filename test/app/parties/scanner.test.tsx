@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { buildPartyLink, buildRsvpLink, CODE_URL } from "@/test/app/parties/party-fixtures";
 import {
+  CODE_URL,
   enterText,
   getWriteStatements,
   openAsGuest,
@@ -9,7 +9,7 @@ import {
   readStoredParties,
 } from "@/test/app/parties/party-screens";
 import { changeAppState } from "@/test/support/app-state";
-import { buildList } from "@/test/support/builders";
+import { buildList, buildPartyLink, buildRsvpLink } from "@/test/support/builders";
 import {
   emitCameraFrames,
   queryCamera,
@@ -109,18 +109,23 @@ describe("the camera", () => {
     expect(queryCamera()).not.toBeOnTheScreen();
   });
 
-  test("reports a mount error, and starts on Retry", async () => {
-    await openScreen("/scanner");
-
-    await fireEventAsync(queryCamera(), "mountError", {
-      nativeEvent: { message: "Camera in use" },
+  describe("after a mount error", () => {
+    beforeEach(async () => {
+      await openScreen("/scanner");
+      await fireEventAsync(queryCamera(), "mountError", {
+        nativeEvent: { message: "Camera in use" },
+      });
     });
 
-    expect(screen.getByText("The camera isn’t working")).toBeOnTheScreen();
+    test("shows the error", () => {
+      expect(screen.getByText("The camera isn’t working")).toBeOnTheScreen();
+    });
 
-    await pressButton("Retry");
+    test("Retry starts the camera", async () => {
+      await pressButton("Retry");
 
-    expect(queryCamera()).toBeOnTheScreen();
+      expect(queryCamera()).toBeOnTheScreen();
+    });
   });
 
   test("reads `raw` when `data` is only a display value", async () => {

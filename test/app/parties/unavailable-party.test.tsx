@@ -1,10 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { buildPartyLink, EDITOR_URL, PARTY_URL } from "@/test/app/parties/party-fixtures";
-import { openAsGuest, openAsHost } from "@/test/app/parties/party-screens";
-import { buildHostedParty, buildUuid } from "@/test/support/builders";
-import { pressButton, selectMenuItem } from "@/test/support/native-controls";
+import {
+  confirmPartyAction,
+  EDITOR_URL,
+  openAsGuest,
+  openAsHost,
+  PARTY_URL,
+} from "@/test/app/parties/party-screens";
+import { buildHostedParty, buildPartyLink, buildUuid } from "@/test/support/builders";
+import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
 import { renderApp } from "@/test/support/render-app";
 import { getTexts } from "@/test/support/screen-queries";
@@ -25,15 +30,14 @@ describe("a party that is not stored", () => {
 
   test("is not found after its deletion", async () => {
     const phone = await openAsHost(PARTY_URL);
-    phone.answerNextDialog("Delete");
-    await selectMenuItem("More actions", "Delete");
+    await confirmPartyAction(phone, "Delete");
 
     await act(async () => router.navigate(PARTY_URL));
 
     expect(screen.getByText("Party not found")).toBeOnTheScreen();
   });
 
-  test("offers a way back to the tabs", async () => {
+  test("returns to the tabs on Go back", async () => {
     await openScreen(PARTY_URL);
 
     await pressButton("Go back");

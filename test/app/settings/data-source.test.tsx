@@ -2,11 +2,12 @@ import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-n
 
 import { writeCacheEntry } from "@/services/database/cache-repository";
 import { readPreferences } from "@/services/database/preferences-repository";
-import { readTables } from "@/test/services/database/read-tables";
 import { NOW } from "@/test/support/builders";
-import { deferResponses, getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { deferResponses, getRequestedUrls } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { renderApp } from "@/test/support/render-app";
 import { createTestPhone } from "@/test/support/test-phone";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
@@ -141,17 +142,28 @@ test("does not save when the screen is left during the server test", async () =>
   expect(screen).toHavePathname("/settings");
 });
 
-test("reports a failed write and keeps the input for a retry", async () => {
-  const phone = await openDataSource();
-  failNextWrite(phone, "cache_entries");
+describe("after a failed write", () => {
+  let phone;
 
-  await saveAddress(CUSTOM_BASE_URL);
-  expect(await screen.findByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-  expect(getAddressField()).toHaveDisplayValue(CUSTOM_BASE_URL);
-  expect(await readStoredBaseUrl(phone)).toBeNull();
+  beforeEach(async () => {
+    phone = await openDataSource();
+    failNextWrite(phone, "cache_entries");
+    await saveAddress(CUSTOM_BASE_URL);
+  });
 
-  await pressButton("Save");
-  expect(await findConfirmation()).toBeOnTheScreen();
+  test("shows the error and keeps the input unsaved", async () => {
+    expect(await screen.findByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(getAddressField()).toHaveDisplayValue(CUSTOM_BASE_URL);
+    expect(await readStoredBaseUrl(phone)).toBeNull();
+  });
+
+  test("a retry saves the address", async () => {
+    await screen.findByText(SAVE_FAILED_MESSAGE);
+
+    await pressButton("Save");
+
+    expect(await findConfirmation()).toBeOnTheScreen();
+  });
 });
 
 test("Reset selects the entry point's default", async () => {
@@ -162,14 +174,23 @@ test("Reset selects the entry point's default", async () => {
   expect(screen.getByText(`Jikan (127.0.0.1:${jikanServer.port})`)).toBeOnTheScreen();
 });
 
-test("reports a failed Reset and keeps the address until a retry", async () => {
-  const phone = await openDataSource({ jikanBaseUrl: CUSTOM_BASE_URL });
-  failNextWrite(phone, "preferences");
+describe("after a failed Reset", () => {
+  let phone;
 
-  await pressButton("Reset to default");
-  expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-  expect(await readStoredBaseUrl(phone)).toBe(CUSTOM_BASE_URL);
+  beforeEach(async () => {
+    phone = await openDataSource({ jikanBaseUrl: CUSTOM_BASE_URL });
+    failNextWrite(phone, "preferences");
+    await pressButton("Reset to default");
+  });
 
-  await pressButton("Reset to default");
-  expect(await readStoredBaseUrl(phone)).toBeNull();
+  test("shows the error and keeps the address", async () => {
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(await readStoredBaseUrl(phone)).toBe(CUSTOM_BASE_URL);
+  });
+
+  test("a retry resets the address", async () => {
+    await pressButton("Reset to default");
+
+    expect(await readStoredBaseUrl(phone)).toBeNull();
+  });
 });

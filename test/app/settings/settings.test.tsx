@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { RefreshControl } from "react-native";
 
-import { readTables } from "@/test/services/database/read-tables";
 import { buildHostedParty, buildWatchlistItem } from "@/test/support/builders";
-import { deferResponses, getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { deferResponses, getRequestedUrls } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton, selectTab } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readAllRows, readTables } from "@/test/support/read-tables";
 import { renderApp } from "@/test/support/render-app";
 import { createTestPhone } from "@/test/support/test-phone";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
@@ -25,10 +26,6 @@ async function openSettings() {
   await waitFor(() => expect(readTables(phone.connection).cache_entries).toHaveLength(3));
   await pressButton("Settings");
   return phone;
-}
-
-function readAllRows(phone) {
-  return Object.values(readTables(phone.connection)).flat();
 }
 
 describe("about", () => {
@@ -88,15 +85,22 @@ describe("Clear cache", () => {
     await waitFor(() => expect(getRequestedUrls(phone)).toHaveLength(6));
   });
 
-  test("reports a failed write and shows the same size until a retry", async () => {
-    failNextWrite(await openSettings(), "cache_entries");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await openSettings(), "cache_entries");
+      await pressButton("Clear cache");
+    });
 
-    await pressButton("Clear cache");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText(/^[1-9][\d.]* KB$/)).toBeOnTheScreen();
+    test("shows the error and a nonzero cache size", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText(/^[1-9][\d.]* KB$/)).toBeOnTheScreen();
+    });
 
-    await pressButton("Clear cache");
-    expect(screen.getByText("0 KB")).toBeOnTheScreen();
+    test("a retry clears the cache", async () => {
+      await pressButton("Clear cache");
+
+      expect(screen.getByText("0 KB")).toBeOnTheScreen();
+    });
   });
 });
 
@@ -106,16 +110,23 @@ describe("Erase all data", () => {
     await pressButton("Erase all data");
   }
 
-  test("says what will be lost, and erases nothing when cancelled", async () => {
+  test("lists the affected data in its dialog", async () => {
     const phone = await openScreen("/settings", STORED_DATA);
-    const initialRows = readAllRows(phone);
 
     await pressButton("Erase all data");
 
     expect(phone.services.showDialog).toHaveBeenCalledWith(
       expect.objectContaining({ message: expect.stringMatching(/watchlist, every party/) }),
     );
-    expect(readAllRows(phone)).toEqual(initialRows);
+  });
+
+  test("erases nothing when its dialog is cancelled", async () => {
+    const phone = await openScreen("/settings", STORED_DATA);
+    const initialRows = readAllRows(phone.connection);
+
+    await pressButton("Erase all data");
+
+    expect(readAllRows(phone.connection)).toEqual(initialRows);
   });
 
   test("empties every table and the image cache", async () => {
@@ -123,7 +134,7 @@ describe("Erase all data", () => {
 
     await confirmErase(phone);
 
-    expect(readAllRows(phone)).toEqual([]);
+    expect(readAllRows(phone.connection)).toEqual([]);
     expect(phone.services.clearImageCache).toHaveBeenCalledTimes(1);
     expect(screen.getByText("All data erased")).toBeOnTheScreen();
   });
@@ -166,19 +177,29 @@ describe("Erase all data", () => {
 
     await deliverResponses();
 
-    expect(readAllRows(phone)).toEqual([]);
+    expect(readAllRows(phone.connection)).toEqual([]);
   });
 
-  test("reports a failed write and keeps everything until a retry", async () => {
-    const phone = await openScreen("/settings", STORED_DATA);
-    const initialRows = readAllRows(phone);
-    failNextWrite(phone, "cache_entries");
+  describe("after a failed write", () => {
+    let phone;
+    let initialRows;
 
-    await confirmErase(phone);
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(readAllRows(phone)).toEqual(initialRows);
+    beforeEach(async () => {
+      phone = await openScreen("/settings", STORED_DATA);
+      initialRows = readAllRows(phone.connection);
+      failNextWrite(phone, "cache_entries");
+      await confirmErase(phone);
+    });
 
-    await confirmErase(phone);
-    expect(readAllRows(phone)).toEqual([]);
+    test("shows the error and keeps every row", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(readAllRows(phone.connection)).toEqual(initialRows);
+    });
+
+    test("a retry deletes every row", async () => {
+      await confirmErase(phone);
+
+      expect(readAllRows(phone.connection)).toEqual([]);
+    });
   });
 });

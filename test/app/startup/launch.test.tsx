@@ -2,12 +2,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import * as SplashScreen from "expo-splash-screen";
 
 import { FRIEREN } from "@/test/app/watchlist/saved-items";
-import { readTables } from "@/test/services/database/read-tables";
 import { buildHostedParty } from "@/test/support/builders";
-import { setUpJikanServer } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { buildFullParties, buildVariedItems } from "@/test/support/large-data";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { renderApp } from "@/test/support/render-app";
 import { getAnnouncements } from "@/test/support/screen-queries";
 import { createTestPhone } from "@/test/support/test-phone";

@@ -1,12 +1,14 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import {
-  FRIEREN,
-  SAVED_ITEMS,
+  ALL_TITLES,
   buildNumberedItems,
+  FRIEREN,
   getListedTitles,
+  SAVED_ITEMS,
 } from "@/test/app/watchlist/saved-items";
-import { getRequestedUrls, setUpJikanServer } from "@/test/support/jikan-requests";
+import { getRequestedUrls } from "@/test/support/jikan-requests";
+import { FRIEREN_SYNOPSIS_PATTERN, setUpJikanServer } from "@/test/support/jikan-server";
 import {
   getSelectedSegment,
   pressButton,
@@ -20,22 +22,27 @@ import { scrollListToIndex } from "@/test/support/scroll-list";
 import { createTestPhone } from "@/test/support/test-phone";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
-const ALL_TITLES = ["One Piece", "Frieren", "Cowboy Bebop"];
-
 function openWatchlist(watchlist = SAVED_ITEMS) {
   return openScreen("/watchlist", { watchlist });
 }
 
 describe("states", () => {
-  test("leads from the empty state to Discover", async () => {
-    await openWatchlist([]);
-    expect(
-      screen.getByText("Your watchlist is empty — find something in Discover."),
-    ).toBeOnTheScreen();
+  describe("with no items", () => {
+    beforeEach(async () => {
+      await openWatchlist([]);
+    });
 
-    await pressButton("Go to Discover");
+    test("shows the empty state", () => {
+      expect(
+        screen.getByText("Your watchlist is empty — find something in Discover."),
+      ).toBeOnTheScreen();
+    });
 
-    expect(screen).toHavePathname("/");
+    test("Go to Discover opens Discover", async () => {
+      await pressButton("Go to Discover");
+
+      expect(screen).toHavePathname("/");
+    });
   });
 
   test("lists the stored snapshots offline, newest first, without a request", async () => {
@@ -104,7 +111,7 @@ describe("status filter", () => {
     expect(getListedTitles()).toEqual(["Frieren"]);
   });
 
-  test("is remembered after a relaunch", async () => {
+  test("persists after a relaunch", async () => {
     const phone = await openWatchlist();
     await selectSegment("Watching");
 
@@ -114,16 +121,25 @@ describe("status filter", () => {
     expect(getListedTitles()).toEqual(["Frieren"]);
   });
 
-  test("reports a failed write and keeps the list until a retry", async () => {
-    failNextWrite(await openWatchlist(), "preferences");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await openWatchlist(), "preferences");
+      await selectSegment("Watching");
+    });
 
-    await selectSegment("Watching");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getListedTitles()).toEqual(ALL_TITLES);
-    await waitFor(() => expect(getSelectedSegment()).toBe("All"));
+    test("shows the error and keeps the previous filter", async () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getListedTitles()).toEqual(ALL_TITLES);
+      await waitFor(() => expect(getSelectedSegment()).toBe("All"));
+    });
 
-    await selectSegment("Watching");
-    expect(getListedTitles()).toEqual(["Frieren"]);
+    test("a retry applies the filter", async () => {
+      await waitFor(() => expect(getSelectedSegment()).toBe("All"));
+
+      await selectSegment("Watching");
+
+      expect(getListedTitles()).toEqual(["Frieren"]);
+    });
   });
 });
 
@@ -146,7 +162,7 @@ describe("sort order", () => {
     expect(getListedTitles()).toEqual(["Frieren", "One Piece", "Cowboy Bebop"]);
   });
 
-  test("is remembered after a relaunch", async () => {
+  test("persists after a relaunch", async () => {
     const phone = await openWatchlist();
     await selectMenuItem("Sort watchlist", "Title");
 
@@ -155,15 +171,22 @@ describe("sort order", () => {
     expect(getListedTitles()).toEqual(TITLES_BY_NAME);
   });
 
-  test("reports a failed write and keeps the order until a retry", async () => {
-    failNextWrite(await openWatchlist(), "preferences");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await openWatchlist(), "preferences");
+      await selectMenuItem("Sort watchlist", "Title");
+    });
 
-    await selectMenuItem("Sort watchlist", "Title");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getListedTitles()).toEqual(ALL_TITLES);
+    test("shows the error and keeps the previous order", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getListedTitles()).toEqual(ALL_TITLES);
+    });
 
-    await selectMenuItem("Sort watchlist", "Title");
-    expect(getListedTitles()).toEqual(TITLES_BY_NAME);
+    test("a retry applies the order", async () => {
+      await selectMenuItem("Sort watchlist", "Title");
+
+      expect(getListedTitles()).toEqual(TITLES_BY_NAME);
+    });
   });
 });
 
@@ -188,7 +211,6 @@ describe("text filter", () => {
 });
 
 describe("after a visit to Anime Detail", () => {
-  const SYNOPSIS_PATTERN = /^Frieren helped to save the world/;
   const jikanServer = setUpJikanServer();
 
   async function visitDetail(item, expectedDetailText) {
@@ -199,7 +221,7 @@ describe("after a visit to Anime Detail", () => {
   }
 
   test("a row shows the fresh snapshot", async () => {
-    await visitDetail(FRIEREN, SYNOPSIS_PATTERN);
+    await visitDetail(FRIEREN, FRIEREN_SYNOPSIS_PATTERN);
 
     expect(getListedTitles()).toEqual(["Frieren: Beyond Journey's End"]);
   });
@@ -221,7 +243,7 @@ describe("after a visit to Anime Detail", () => {
   });
 
   test("a later success clears Unavailable", async () => {
-    await visitDetail({ ...FRIEREN, isUnavailable: true }, SYNOPSIS_PATTERN);
+    await visitDetail({ ...FRIEREN, isUnavailable: true }, FRIEREN_SYNOPSIS_PATTERN);
 
     expect(screen.queryByText("Unavailable")).not.toBeOnTheScreen();
   });

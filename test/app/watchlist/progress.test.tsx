@@ -2,10 +2,10 @@ import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native
 
 import {
   FRIEREN,
-  ONE_PIECE,
-  SAVED_ITEMS,
   getListedTitles,
   getStatusChip,
+  ONE_PIECE,
+  SAVED_ITEMS,
 } from "@/test/app/watchlist/saved-items";
 import {
   finishSheetClosing,
@@ -47,16 +47,23 @@ describe("status chip", () => {
     expect(getStatusChip("Frieren")).toHaveTextContent("Plan to watch");
   });
 
-  test("reports and announces a failed write, and keeps the status until a retry", async () => {
-    failNextWrite(await openWatchlist(FRIEREN), "watchlist_items");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await openWatchlist(FRIEREN), "watchlist_items");
+      await pressStatusChip();
+    });
 
-    await pressStatusChip();
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(getAnnouncements()).toContain(SAVE_FAILED_MESSAGE);
-    expect(getStatusChip("Frieren")).toHaveTextContent("Watching");
+    test("shows and announces the error, and keeps the status", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(getAnnouncements()).toContain(SAVE_FAILED_MESSAGE);
+      expect(getStatusChip("Frieren")).toHaveTextContent("Watching");
+    });
 
-    await pressStatusChip();
-    expect(getStatusChip("Frieren")).toHaveTextContent("Watched");
+    test("a retry changes the status", async () => {
+      await pressStatusChip();
+
+      expect(getStatusChip("Frieren")).toHaveTextContent("Watched");
+    });
   });
 });
 
@@ -77,7 +84,7 @@ describe("a row whose status no longer matches the filter", () => {
     expect(getListedTitles()).toEqual(["Frieren", "Cowboy Bebop"]);
   });
 
-  test("is gone after the tab was left", async () => {
+  test("is removed after the tab was left", async () => {
     await selectTab("Search");
     await selectTab("Watchlist");
 
@@ -123,15 +130,22 @@ describe("episode progress", () => {
     expect(getStatusChip("One Piece")).toHaveTextContent("Watching");
   });
 
-  test("reports a failed +1 and keeps the count until a retry", async () => {
-    failNextWrite(await openWatchlist(FRIEREN), "watchlist_items");
+  describe("after a failed +1", () => {
+    beforeEach(async () => {
+      failNextWrite(await openWatchlist(FRIEREN), "watchlist_items");
+      await pressButton(INCREMENT_LABEL);
+    });
 
-    await pressButton(INCREMENT_LABEL);
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText(/12 of 28 episodes/)).toBeOnTheScreen();
+    test("shows the error and keeps the count", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText(/12 of 28 episodes/)).toBeOnTheScreen();
+    });
 
-    await pressButton(INCREMENT_LABEL);
-    expect(screen.getByText(/13 of 28 episodes/)).toBeOnTheScreen();
+    test("a retry increments the count", async () => {
+      await pressButton(INCREMENT_LABEL);
+
+      expect(screen.getByText(/13 of 28 episodes/)).toBeOnTheScreen();
+    });
   });
 });
 
@@ -165,15 +179,22 @@ describe("episode count sheet", () => {
     expect(getAnnouncements()).toContain("Enter a number from 0 to 28");
   });
 
-  test("reports a failed write and keeps the input for a retry", async () => {
-    failNextWrite(await enterCount("20"), "watchlist_items");
+  describe("after a failed write", () => {
+    beforeEach(async () => {
+      failNextWrite(await enterCount("20"), "watchlist_items");
+      await pressButton("Save");
+    });
 
-    await pressButton("Save");
-    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText(/12 of 28 episodes/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue("20")).toBeOnTheScreen();
+    test("shows the error and keeps the input unsaved", () => {
+      expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+      expect(screen.getByText(/12 of 28 episodes/)).toBeOnTheScreen();
+      expect(screen.getByDisplayValue("20")).toBeOnTheScreen();
+    });
 
-    await pressButton("Save");
-    expect(screen.getByText(/20 of 28 episodes/)).toBeOnTheScreen();
+    test("a retry stores the count", async () => {
+      await pressButton("Save");
+
+      expect(screen.getByText(/20 of 28 episodes/)).toBeOnTheScreen();
+    });
   });
 });

@@ -1,15 +1,19 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
-import { FRIEREN, SAVED_ITEMS, getListedTitles } from "@/test/app/watchlist/saved-items";
-import { readTables } from "@/test/services/database/read-tables";
+import {
+  ALL_TITLES,
+  FRIEREN,
+  getListedTitles,
+  SAVED_ITEMS,
+} from "@/test/app/watchlist/saved-items";
 import { buildHostedParty, buildPartyTitle } from "@/test/support/builders";
-import { setUpJikanServer } from "@/test/support/jikan-requests";
+import { setUpJikanServer } from "@/test/support/jikan-server";
 import { pressButton } from "@/test/support/native-controls";
 import { openScreen, relaunchApp } from "@/test/support/open-screen";
+import { readTables } from "@/test/support/read-tables";
 import { getAnnouncements } from "@/test/support/screen-queries";
 import { failNextWrite, SAVE_FAILED_MESSAGE } from "@/test/support/write-failure";
 
-const ALL_TITLES = ["One Piece", "Frieren", "Cowboy Bebop"];
 const REMAINING_TITLES = ["One Piece", "Cowboy Bebop"];
 
 const jikanServer = setUpJikanServer();
@@ -113,25 +117,39 @@ test("a removal leaves a party with the same title unchanged", async () => {
   });
 });
 
-test("reports a failed removal and keeps the row until a retry", async () => {
-  failNextWrite(await openWatchlist(), "watchlist_items");
+describe("after a failed removal", () => {
+  beforeEach(async () => {
+    failNextWrite(await openWatchlist(), "watchlist_items");
+    await swipeRow("Frieren");
+  });
 
-  await swipeRow("Frieren");
-  expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
-  expect(getListedTitles()).toEqual(ALL_TITLES);
+  test("shows the error and keeps the row", () => {
+    expect(screen.getByText(SAVE_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(getListedTitles()).toEqual(ALL_TITLES);
+  });
 
-  await swipeRow("Frieren");
-  expect(getListedTitles()).toEqual(REMAINING_TITLES);
+  test("a retry removes the row", async () => {
+    await swipeRow("Frieren");
+
+    expect(getListedTitles()).toEqual(REMAINING_TITLES);
+  });
 });
 
-test("reports a failed Undo and restores the item on Retry", async () => {
-  const phone = await openWatchlist();
-  await swipeRow("Frieren");
-  failNextWrite(phone, "watchlist_items");
+describe("after a failed Undo", () => {
+  beforeEach(async () => {
+    const phone = await openWatchlist();
+    await swipeRow("Frieren");
+    failNextWrite(phone, "watchlist_items");
+    await pressButton("Undo");
+  });
 
-  await pressButton("Undo");
-  expect(screen.getByText("Couldn’t bring back Frieren")).toBeOnTheScreen();
+  test("shows the error", () => {
+    expect(screen.getByText("Couldn’t bring back Frieren")).toBeOnTheScreen();
+  });
 
-  await pressButton("Retry");
-  expect(getListedTitles()).toEqual(ALL_TITLES);
+  test("Retry restores the item", async () => {
+    await pressButton("Retry");
+
+    expect(getListedTitles()).toEqual(ALL_TITLES);
+  });
 });

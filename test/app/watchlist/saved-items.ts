@@ -28,6 +28,7 @@ const BEBOP = buildSavedItem(
 
 /** One item per status, newest first. Each sort order gives a different sequence. */
 export const SAVED_ITEMS = [ONE_PIECE, FRIEREN, BEBOP];
+export const ALL_TITLES = ["One Piece", "Frieren", "Cowboy Bebop"];
 
 export function buildNumberedItems(count) {
   return buildList(count, (number) =>
@@ -39,7 +40,7 @@ export function buildNumberedItems(count) {
   );
 }
 
-/** `FlashList` recycles its cells, so a row's `index` prop gives its position and the tree does not. */
+/** `FlashList` recycles its cells, so a row's `index` prop gives the order, and the tree does not. */
 function getRowIndex(element) {
   return element.props.index ?? getRowIndex(element.parent);
 }

@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@/test/support/render-app";
-import { createTestPhone } from "@/test/support/test-phone";
+import { openScreen } from "@/test/support/open-screen";
 
 test("registers the four tabs in order", async () => {
-  await renderApp(await createTestPhone(), "/parties");
+  await openScreen("/parties");
   await screen.findByText("No parties yet");
 
   const tabs = screen.UNSAFE_root.findAll((element) => typeof element.type === "string").filter(

@@ -7,7 +7,6 @@ import { readParties } from "@/services/database/party-repository";
 import { readPreferences } from "@/services/database/preferences-repository";
 import { SCHEMA_VERSION_1 } from "@/services/database/schema-version-1";
 import { readWatchlistItems } from "@/services/database/watchlist-repository";
-import { readTables } from "@/test/services/database/read-tables";
 import {
   buildGuest,
   buildHostedParty,
@@ -18,6 +17,7 @@ import {
   buildWatchlistItem,
   DEVICE_ID,
 } from "@/test/support/builders";
+import { readTables } from "@/test/support/read-tables";
 import { createTestConnection } from "@/test/support/test-connection";
 
 const VERSION_1_DUMP = readFileSync(join(__dirname, "../../fixtures/schema-version-1.sql"), "utf8");

@@ -1,13 +1,13 @@
 import { deletePartyRows, readParties, writeParty } from "@/services/database/party-repository";
-import { buildTitles } from "@/test/model/party-builders";
-import { readTables } from "@/test/services/database/read-tables";
 import {
   buildGuest,
   buildHostedParty,
   buildJoinedParty,
+  buildTitles,
   DEVICE_ID,
   PARTY_ID,
 } from "@/test/support/builders";
+import { readTables } from "@/test/support/read-tables";
 import { seedDatabase } from "@/test/support/seed-database";
 import { createTestConnection } from "@/test/support/test-connection";
 

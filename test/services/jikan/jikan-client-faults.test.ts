@@ -1,24 +1,8 @@
-import { createJikanClient } from "@/services/jikan/jikan-client";
 import { JikanError } from "@/services/jikan/jikan-error";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
+import { createHttpClient } from "@/test/services/jikan/test-clients";
+import { FRIEREN_MAL_ID, setUpJikanServer } from "@/test/support/jikan-server";
 
-const FRIEREN_MAL_ID = 52991;
-
-let server;
-
-beforeEach(async () => {
-  server = await startFakeJikanServer();
-});
-
-afterEach(() => server.close());
-
-function createClient(limits = {}) {
-  return createJikanClient({
-    baseUrl: server.baseUrl,
-    fetch,
-    limits: { retryDelayMs: 0, secondIntervalMs: 0, ...limits },
-  });
-}
+const jikanServer = setUpJikanServer();
 
 describe("faults", () => {
   test.each([
@@ -30,52 +14,54 @@ describe("faults", () => {
     ["html", "invalidResponse", 1],
     ["truncatedJson", "invalidResponse", 1],
   ])("%s rejects as %s after %i request(s)", async (fault, expectedFailure, requestCount) => {
-    server.setFault(fault);
+    jikanServer.setFault(fault);
 
-    const request = createClient().fetchAnimeList("top", 1);
+    const request = createHttpClient(jikanServer).fetchAnimeList("top", 1);
 
     await expect(request).rejects.toMatchObject({ failure: expectedFailure });
-    expect(server.requests).toHaveLength(requestCount);
+    expect(jikanServer.requests).toHaveLength(requestCount);
   });
 
   test.each(["delay", "hangDuringBody"])("%s rejects as timeout", async (fault) => {
-    server.setFault(fault);
+    jikanServer.setFault(fault);
 
-    const request = createClient({ timeoutMs: 200 }).fetchAnimeDetail(FRIEREN_MAL_ID);
+    const request = createHttpClient(jikanServer, { timeoutMs: 200 }).fetchAnimeDetail(
+      FRIEREN_MAL_ID,
+    );
 
     await expect(request).rejects.toMatchObject({ failure: "timeout" });
   });
 
   test("rateLimitTwice resolves on the third request", async () => {
-    server.setFault("rateLimitTwice");
+    jikanServer.setFault("rateLimitTwice");
 
-    const anime = await createClient().fetchAnimeDetail(FRIEREN_MAL_ID);
+    const anime = await createHttpClient(jikanServer).fetchAnimeDetail(FRIEREN_MAL_ID);
 
     expect(anime.malId).toBe(FRIEREN_MAL_ID);
-    expect(server.requests).toHaveLength(3);
+    expect(jikanServer.requests).toHaveLength(3);
   });
 
   test("emptyLists resolves to an empty last page", async () => {
-    server.setFault("emptyLists");
+    jikanServer.setFault("emptyLists");
 
-    const page = await createClient().fetchAnimeList("top", 1);
+    const page = await createHttpClient(jikanServer).fetchAnimeList("top", 1);
 
     expect(page).toEqual({ items: [], hasNextPage: false });
   });
 
   test("an unknown id rejects with a notFound JikanError", async () => {
-    const request = createClient().fetchAnimeDetail(7);
+    const request = createHttpClient(jikanServer).fetchAnimeDetail(7);
 
     await expect(request).rejects.toBeInstanceOf(JikanError);
     await expect(request).rejects.toMatchObject({ failure: "notFound" });
   });
 
   test("a failed request does not affect a concurrent request", async () => {
-    await fetch(new URL("/control/fault", server.baseUrl), {
+    await fetch(new URL("/control/fault", jikanServer.baseUrl), {
       method: "POST",
       body: JSON.stringify({ fault: "serverError", pathPattern: "/characters$" }),
     });
-    const client = createClient();
+    const client = createHttpClient(jikanServer);
 
     const results = await Promise.allSettled([
       client.fetchCharacters(1),

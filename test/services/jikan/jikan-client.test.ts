@@ -1,25 +1,11 @@
 import { createJikanClient } from "@/services/jikan/jikan-client";
-import { startFakeJikanServer } from "@/test/fake-jikan/fake-jikan-server";
+import { createHttpClient } from "@/test/services/jikan/test-clients";
+import { FRIEREN_MAL_ID, setUpJikanServer } from "@/test/support/jikan-server";
 
-const FRIEREN_MAL_ID = 52991;
 const ONE_PIECE_MAL_ID = 21;
-const UNKNOWN_FACTS_MAL_ID = 900001;
+const NULL_FIELDS_MAL_ID = 900001;
 
-let server;
-
-beforeEach(async () => {
-  server = await startFakeJikanServer();
-});
-
-afterEach(() => server.close());
-
-function createClient(limits = {}) {
-  return createJikanClient({
-    baseUrl: server.baseUrl,
-    fetch,
-    limits: { retryDelayMs: 0, secondIntervalMs: 0, ...limits },
-  });
-}
+const jikanServer = setUpJikanServer();
 
 describe("requests", () => {
   test.each([
@@ -31,23 +17,23 @@ describe("requests", () => {
     ["fetchCharacters", [21], "/anime/21/characters"],
     ["fetchEpisodes", [21, 2], "/anime/21/episodes?page=2"],
   ])("%s with %j requests %s", async (methodName, methodArguments, expectedPath) => {
-    await createClient()[methodName](...methodArguments);
+    await createHttpClient(jikanServer)[methodName](...methodArguments);
 
-    expect(server.requests).toMatchObject([{ path: expectedPath }]);
+    expect(jikanServer.requests).toMatchObject([{ path: expectedPath }]);
   });
 
   test("ignores a trailing slash in baseUrl", async () => {
-    const client = createJikanClient({ baseUrl: `${server.baseUrl}/`, fetch });
+    const client = createJikanClient({ baseUrl: `${jikanServer.baseUrl}/`, fetch });
 
     await client.fetchAnimeDetail(1);
 
-    expect(server.requests).toMatchObject([{ path: "/anime/1/full" }]);
+    expect(jikanServer.requests).toMatchObject([{ path: "/anime/1/full" }]);
   });
 
   test("calls fetch without a receiver, as a browser requires", async () => {
     const fetchSpy = jest.fn(fetch);
 
-    await createJikanClient({ baseUrl: server.baseUrl, fetch: fetchSpy }).fetchAnimeDetail(1);
+    await createJikanClient({ baseUrl: jikanServer.baseUrl, fetch: fetchSpy }).fetchAnimeDetail(1);
 
     expect(fetchSpy.mock.contexts).toEqual([undefined]);
   });
@@ -59,7 +45,7 @@ describe("lists", () => {
     ["top", "Frieren: Beyond Journey's End"],
     ["season", "Daemons of the Shadow Realm"],
   ])("%s begins with %s", async (listKind, expectedTitle) => {
-    const page = await createClient().fetchAnimeList(listKind, 1);
+    const page = await createHttpClient(jikanServer).fetchAnimeList(listKind, 1);
 
     expect(page.items[0].titleEnglish).toBe(expectedTitle);
   });
@@ -74,7 +60,7 @@ describe("lists", () => {
   ])(
     "%s with %j returns %i items and hasNextPage %s",
     async (methodName, methodArguments, itemCount, hasNextPage) => {
-      const page = await createClient()[methodName](...methodArguments);
+      const page = await createHttpClient(jikanServer)[methodName](...methodArguments);
 
       expect(page.items).toHaveLength(itemCount);
       expect(page.hasNextPage).toBe(hasNextPage);
@@ -89,7 +75,7 @@ describe("search", () => {
     ["shingeki", [16498]],
     ["zzqqxx", []],
   ])("%j finds the ids %j", async (query, expectedMalIds) => {
-    const page = await createClient().searchAnime(query, 1);
+    const page = await createHttpClient(jikanServer).searchAnime(query, 1);
 
     expect(page.items.map((anime) => anime.malId)).toEqual(expectedMalIds);
   });
@@ -102,30 +88,30 @@ describe("search", () => {
     ["truncates to 255 characters", "a".repeat(256), "a".repeat(255)],
     ["truncates between surrogate pairs", "🍜".repeat(256), "🍜".repeat(255)],
   ])("the query %s", async (_description, query, expectedQuery) => {
-    await createClient().searchAnime(query, 1);
+    await createHttpClient(jikanServer).searchAnime(query, 1);
 
-    const requestUrl = new URL(server.requests[0].path, server.baseUrl);
+    const requestUrl = new URL(jikanServer.requests[0].path, jikanServer.baseUrl);
     expect(requestUrl.searchParams.get("q")).toBe(expectedQuery);
   });
 
   test("returns an empty page for a blank query without a request", async () => {
-    const page = await createClient().searchAnime(" \0\n", 1);
+    const page = await createHttpClient(jikanServer).searchAnime(" \0\n", 1);
 
     expect(page).toEqual({ items: [], hasNextPage: false });
-    expect(server.requests).toEqual([]);
+    expect(jikanServer.requests).toEqual([]);
   });
 });
 
 describe("details", () => {
   test("maps every field of an anime", async () => {
-    const anime = await createClient().fetchAnimeDetail(FRIEREN_MAL_ID);
+    const anime = await createHttpClient(jikanServer).fetchAnimeDetail(FRIEREN_MAL_ID);
 
     expect(anime).toEqual({
       malId: FRIEREN_MAL_ID,
       title: "Sousou no Frieren",
       titleEnglish: "Frieren: Beyond Journey's End",
-      imageUrl: `http://127.0.0.1:${server.port}/posters/52991.jpg`,
-      largeImageUrl: `http://127.0.0.1:${server.port}/posters/52991.jpg?size=large`,
+      imageUrl: `http://127.0.0.1:${jikanServer.port}/posters/52991.jpg`,
+      largeImageUrl: `http://127.0.0.1:${jikanServer.port}/posters/52991.jpg?size=large`,
       score: 9.27,
       scoredBy: expect.any(Number),
       rank: 1,
@@ -142,8 +128,8 @@ describe("details", () => {
     });
   });
 
-  test("maps unknown facts to null", async () => {
-    const anime = await createClient().fetchAnimeDetail(UNKNOWN_FACTS_MAL_ID);
+  test("maps missing values to null", async () => {
+    const anime = await createHttpClient(jikanServer).fetchAnimeDetail(NULL_FIELDS_MAL_ID);
 
     expect(anime).toMatchObject({
       titleEnglish: null,
@@ -163,10 +149,10 @@ describe("details", () => {
   });
 
   test("maps 1,475 characters to under 15% of the response size", async () => {
-    const response = await fetch(`${server.baseUrl}/anime/${ONE_PIECE_MAL_ID}/characters`);
+    const response = await fetch(`${jikanServer.baseUrl}/anime/${ONE_PIECE_MAL_ID}/characters`);
     const responseText = await response.text();
 
-    const cast = await createClient().fetchCharacters(ONE_PIECE_MAL_ID);
+    const cast = await createHttpClient(jikanServer).fetchCharacters(ONE_PIECE_MAL_ID);
 
     expect(cast).toHaveLength(1475);
     expect(JSON.stringify(cast).length / responseText.length).toBeLessThan(0.15);

@@ -1,5 +1,5 @@
 import { parseAnimeDetail, parseAnimePage } from "@/services/jikan/parse-anime";
-import { buildAnimeRecord } from "@/test/services/jikan/stub-client";
+import { buildAnimeRecord } from "@/test/services/jikan/test-clients";
 
 const NOW = new Date("2026-05-01T12:00:00Z");
 const POSTER_URL = "https://images.test/1.jpg";

@@ -1,29 +1,16 @@
 import { createJikanClient } from "@/services/jikan/jikan-client";
-import {
-  createDetailFetchMock,
-  createStubClient,
-  startDetailRequests,
-} from "@/test/services/jikan/stub-client";
+import { setUpStubClient, startDetailRequests } from "@/test/services/jikan/test-clients";
 
 const BACKGROUND = { priority: "background" };
 
-let fetchMock;
-let client;
-
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
-  fetchMock = createDetailFetchMock();
-  client = createStubClient(fetchMock);
-});
-
-afterEach(() => jest.useRealTimers());
+const stub = setUpStubClient();
 
 function startSearch() {
-  Promise.allSettled([client.searchAnime("frieren", 1)]);
+  Promise.allSettled([stub.client.searchAnime("frieren", 1)]);
 }
 
 function getRequestedUrls() {
-  return fetchMock.mock.calls.map(([url]) => url);
+  return stub.fetchMock.mock.calls.map(([url]) => url);
 }
 
 describe("foreground requests", () => {
@@ -33,51 +20,51 @@ describe("foreground requests", () => {
     [59_999, 60],
     [60_000, 63],
   ])("after %i ms, %i of 100 are sent", async (elapsedMs, expectedCount) => {
-    startDetailRequests(client, 100);
+    startDetailRequests(stub.client, 100);
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(fetchMock).toHaveBeenCalledTimes(expectedCount);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(expectedCount);
   });
 
   test("the per-second limit is a sliding window", async () => {
-    startDetailRequests(client, 1);
+    startDetailRequests(stub.client, 1);
     await jest.advanceTimersByTimeAsync(900);
-    startDetailRequests(client, 5);
+    startDetailRequests(stub.client, 5);
 
     await jest.advanceTimersByTimeAsync(999);
 
-    expect(fetchMock).toHaveBeenCalledTimes(4);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(4);
   });
 
   test("pending responses do not delay later requests", async () => {
-    fetchMock.mockReturnValue(new Promise(() => {}));
-    startDetailRequests(client, 6);
+    stub.fetchMock.mockReturnValue(new Promise(() => {}));
+    startDetailRequests(stub.client, 6);
 
     await jest.advanceTimersByTimeAsync(1_000);
 
-    expect(fetchMock).toHaveBeenCalledTimes(6);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(6);
   });
 
   test.each([
     [1_999, 6],
     [59_999, 60],
   ])("retries count: after %i ms, %i attempts are sent", async (elapsedMs, expectedCount) => {
-    fetchMock.mockImplementation(async () => new Response("", { status: 429 }));
-    startDetailRequests(client, 20);
+    stub.fetchMock.mockImplementation(async () => new Response("", { status: 429 }));
+    startDetailRequests(stub.client, 20);
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(fetchMock).toHaveBeenCalledTimes(expectedCount);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(expectedCount);
   });
 
   test("intervals of 0 disable both limits", async () => {
     const limits = { secondIntervalMs: 0, minuteIntervalMs: 0 };
-    startDetailRequests(createJikanClient({ baseUrl: "", fetch: fetchMock, limits }), 100);
+    startDetailRequests(createJikanClient({ baseUrl: "", fetch: stub.fetchMock, limits }), 100);
 
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(fetchMock).toHaveBeenCalledTimes(100);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(100);
   });
 });
 
@@ -88,11 +75,11 @@ describe("background requests", () => {
     [59_999, 30],
     [60_000, 31],
   ])("after %i ms, %i of 100 are sent", async (elapsedMs, expectedCount) => {
-    startDetailRequests(client, 100, BACKGROUND);
+    startDetailRequests(stub.client, 100, BACKGROUND);
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(fetchMock).toHaveBeenCalledTimes(expectedCount);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(expectedCount);
   });
 
   test.each([
@@ -100,7 +87,7 @@ describe("background requests", () => {
     [10, 3_400],
     [100, 59_000],
   ])("%i of them do not delay a search at %i ms", async (requestCount, elapsedMs) => {
-    startDetailRequests(client, requestCount, BACKGROUND);
+    startDetailRequests(stub.client, requestCount, BACKGROUND);
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
     startSearch();
@@ -110,8 +97,8 @@ describe("background requests", () => {
   });
 
   test("a later foreground request is sent first", async () => {
-    startDetailRequests(client, 5);
-    startDetailRequests(client, 1, BACKGROUND);
+    startDetailRequests(stub.client, 5);
+    startDetailRequests(stub.client, 1, BACKGROUND);
     startSearch();
 
     await jest.advanceTimersByTimeAsync(1_000);
@@ -120,12 +107,12 @@ describe("background requests", () => {
   });
 
   test("they stay one second apart after waiting behind foreground requests", async () => {
-    startDetailRequests(client, 6);
-    startDetailRequests(client, 3, BACKGROUND);
+    startDetailRequests(stub.client, 6);
+    startDetailRequests(stub.client, 3, BACKGROUND);
 
     await jest.advanceTimersByTimeAsync(2_999);
 
-    expect(fetchMock).toHaveBeenCalledTimes(7);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(7);
   });
 });
 
@@ -134,12 +121,12 @@ describe.each(["foreground", "background"])("an aborted %s request in the queue"
 
   beforeEach(async () => {
     controller = new AbortController();
-    startDetailRequests(client, 3);
+    startDetailRequests(stub.client, 3);
     await jest.advanceTimersByTimeAsync(0);
   });
 
   test("rejects without waiting for a permit", async () => {
-    const request = client.fetchAnimeDetail(1, { priority, signal: controller.signal });
+    const request = stub.client.fetchAnimeDetail(1, { priority, signal: controller.signal });
 
     controller.abort();
 
@@ -147,21 +134,21 @@ describe.each(["foreground", "background"])("an aborted %s request in the queue"
   });
 
   test("is never sent", async () => {
-    startDetailRequests(client, 2, { priority, signal: controller.signal });
+    startDetailRequests(stub.client, 2, { priority, signal: controller.signal });
 
     controller.abort();
     await jest.runAllTimersAsync();
 
-    expect(fetchMock).toHaveBeenCalledTimes(3);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(3);
   });
 
   test("does not delay the next request", async () => {
-    startDetailRequests(client, 10, { priority, signal: controller.signal });
-    startDetailRequests(client, 1, { priority });
+    startDetailRequests(stub.client, 10, { priority, signal: controller.signal });
+    startDetailRequests(stub.client, 1, { priority });
 
     controller.abort();
     await jest.advanceTimersByTimeAsync(1_000);
 
-    expect(fetchMock).toHaveBeenCalledTimes(4);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(4);
   });
 });

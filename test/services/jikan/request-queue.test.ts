@@ -1,20 +1,10 @@
 import {
   createClientReturning,
-  createDetailFetchMock,
-  createStubClient,
+  setUpStubClient,
   startDetailRequests,
-} from "@/test/services/jikan/stub-client";
+} from "@/test/services/jikan/test-clients";
 
-let fetchMock;
-let client;
-
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
-  fetchMock = createDetailFetchMock();
-  client = createStubClient(fetchMock);
-});
-
-afterEach(() => jest.useRealTimers());
+const stub = setUpStubClient();
 
 describe("error statuses", () => {
   test.each([
@@ -35,10 +25,10 @@ describe("error statuses", () => {
   });
 
   test("a request succeeds after a temporary 404", async () => {
-    fetchMock.mockResolvedValueOnce(new Response("", { status: 404 }));
-    await Promise.allSettled([client.fetchAnimeDetail(1)]);
+    stub.fetchMock.mockResolvedValueOnce(new Response("", { status: 404 }));
+    await Promise.allSettled([stub.client.fetchAnimeDetail(1)]);
 
-    const anime = await client.fetchAnimeDetail(1);
+    const anime = await stub.client.fetchAnimeDetail(1);
 
     expect(anime.malId).toBe(1);
   });
@@ -52,27 +42,27 @@ describe("status 429", () => {
     [{ "Retry-After": "3" }, 3_000],
     [{ "Retry-After": "3600" }, 5_000],
   ])("with the headers %j is retried after %i ms", async (headers, expectedDelayMs) => {
-    fetchMock.mockResolvedValueOnce(new Response("", { status: 429, headers }));
-    startDetailRequests(client, 1);
+    stub.fetchMock.mockResolvedValueOnce(new Response("", { status: 429, headers }));
+    startDetailRequests(stub.client, 1);
 
     await jest.advanceTimersByTimeAsync(expectedDelayMs - 1);
-    const countBeforeDelay = fetchMock.mock.calls.length;
+    const countBeforeDelay = stub.fetchMock.mock.calls.length;
     await jest.advanceTimersByTimeAsync(1);
 
     expect(countBeforeDelay).toBe(1);
-    expect(fetchMock).toHaveBeenCalledTimes(2);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(2);
   });
 
   test("is not retried after an abort during the delay", async () => {
     const controller = new AbortController();
-    fetchMock.mockResolvedValueOnce(new Response("", { status: 429 }));
-    startDetailRequests(client, 1, { signal: controller.signal });
+    stub.fetchMock.mockResolvedValueOnce(new Response("", { status: 429 }));
+    startDetailRequests(stub.client, 1, { signal: controller.signal });
     await jest.advanceTimersByTimeAsync(500);
 
     controller.abort();
     await jest.runAllTimersAsync();
 
-    expect(fetchMock).toHaveBeenCalledTimes(1);
+    expect(stub.fetchMock).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -82,9 +72,9 @@ describe("the timeout", () => {
     ["body", Promise.resolve(new Response(new ReadableStream()))],
   ])("rejects after 10 s without the response %s", async (_description, pendingResponse) => {
     const handleError = jest.fn();
-    fetchMock.mockReturnValue(pendingResponse);
+    stub.fetchMock.mockReturnValue(pendingResponse);
 
-    client.fetchAnimeDetail(1).catch(handleError);
+    stub.client.fetchAnimeDetail(1).catch(handleError);
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ failure: "timeout" }));
@@ -92,26 +82,26 @@ describe("the timeout", () => {
 
   test("excludes the 1 s spent in the queue", async () => {
     const handleError = jest.fn();
-    fetchMock.mockReturnValue(new Promise(() => {}));
-    startDetailRequests(client, 3);
+    stub.fetchMock.mockReturnValue(new Promise(() => {}));
+    startDetailRequests(stub.client, 3);
 
-    client.fetchAnimeDetail(1).catch(handleError);
+    stub.client.fetchAnimeDetail(1).catch(handleError);
     await jest.advanceTimersByTimeAsync(10_999);
 
     expect(handleError).not.toHaveBeenCalled();
   });
 
   test("aborts the fetch", async () => {
-    fetchMock.mockReturnValue(new Promise(() => {}));
-    startDetailRequests(client, 1);
+    stub.fetchMock.mockReturnValue(new Promise(() => {}));
+    startDetailRequests(stub.client, 1);
 
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(fetchMock.mock.lastCall[1].signal.aborted).toBe(true);
+    expect(stub.fetchMock.mock.lastCall[1].signal.aborted).toBe(true);
   });
 
   test("is cleared by a response", async () => {
-    await client.fetchAnimeDetail(1);
+    await stub.client.fetchAnimeDetail(1);
 
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -120,27 +110,27 @@ describe("the timeout", () => {
 describe("signal", () => {
   test("aborts a request in flight", async () => {
     const controller = new AbortController();
-    fetchMock.mockReturnValue(new Promise(() => {}));
-    const request = client.fetchAnimeDetail(1, { signal: controller.signal });
+    stub.fetchMock.mockReturnValue(new Promise(() => {}));
+    const request = stub.client.fetchAnimeDetail(1, { signal: controller.signal });
     await jest.advanceTimersByTimeAsync(0);
 
     controller.abort();
 
     await expect(request).rejects.toMatchObject({ failure: "aborted" });
-    expect(fetchMock.mock.lastCall[1].signal.aborted).toBe(true);
+    expect(stub.fetchMock.mock.lastCall[1].signal.aborted).toBe(true);
   });
 
   test("prevents the request when it is already aborted", async () => {
-    const request = client.fetchAnimeDetail(1, { signal: AbortSignal.abort() });
+    const request = stub.client.fetchAnimeDetail(1, { signal: AbortSignal.abort() });
 
     await expect(request).rejects.toMatchObject({ failure: "aborted" });
-    expect(fetchMock).not.toHaveBeenCalled();
+    expect(stub.fetchMock).not.toHaveBeenCalled();
   });
 
   test("works without throwIfAborted, as in React Native", async () => {
     const signal = Object.assign(new EventTarget(), { aborted: false });
 
-    const anime = await client.fetchAnimeDetail(1, { signal });
+    const anime = await stub.client.fetchAnimeDetail(1, { signal });
 
     expect(anime.malId).toBe(1);
   });

@@ -5,3 +5,7 @@ export function readTables(connection) {
     tables.map(({ name }) => [name, connection.selectRows(`SELECT * FROM ${name}`)]),
   );
 }
+
+export function readAllRows(connection) {
+  return Object.values(readTables(connection)).flat();
+}

@@ -12,8 +12,8 @@ import {
 
 export const GUEST_PHONE_COUNT = 4;
 
-/** One host, several guests, and every code that any of them has shown. */
-export async function createClub() {
+/** Returns a host's app, `GUEST_PHONE_COUNT` guests' apps, and the codes generated so far. */
+export async function createSimulation() {
   const host = await launchApp({
     parties: [buildHostedParty()],
     preferences: { deviceId: buildUuid(100) },
@@ -26,7 +26,7 @@ export async function createClub() {
   return { host, guests, partyCodes: new Set([getCode(host)]), replyCodes: new Set() };
 }
 
-/** Counts back from the newest item. Returns `undefined` when there is none. */
+/** Returns the item at `offset` from the end, modulo the length, or `undefined` for no `items`. */
 function selectItem(items, offset) {
   const newestFirst = [...items].reverse();
   return newestFirst[offset % newestFirst.length];
@@ -37,7 +37,7 @@ function selectListedGuest({ host }, offset) {
 }
 
 /** Each action does nothing when the screens would not offer it. */
-export const CLUB_ACTIONS = {
+export const SIMULATION_ACTIONS = {
   async moveParty({ host }, { offset }) {
     const startsAt = addDays(NOW, offset + 1).toISOString();
     await host.parties.editParty(PARTY_ID, { ...getParty(host), startsAt });
@@ -54,21 +54,23 @@ export const CLUB_ACTIONS = {
   async addGuest({ host }, { name }) {
     await host.parties.addGuest(PARTY_ID, name);
   },
-  async renameGuest(club, { offset, name }) {
-    const guest = selectListedGuest(club, offset);
-    if (guest) await club.host.parties.renameGuest(PARTY_ID, guest.id, name);
+  async renameGuest(simulation, { offset, name }) {
+    const guest = selectListedGuest(simulation, offset);
+    if (guest) await simulation.host.parties.renameGuest(PARTY_ID, guest.id, name);
   },
-  async setGuestRsvp(club, { offset, reply }) {
-    const guest = selectListedGuest(club, offset);
-    if (guest) await club.host.parties.setGuestRsvp(PARTY_ID, guest.id, reply);
+  async setGuestRsvp(simulation, { offset, reply }) {
+    const guest = selectListedGuest(simulation, offset);
+    if (guest) await simulation.host.parties.setGuestRsvp(PARTY_ID, guest.id, reply);
   },
-  async removeGuest(club, { offset }) {
-    const guest = selectListedGuest(club, offset);
-    if (guest) club.removedGuest = await club.host.parties.removeGuest(PARTY_ID, guest.id);
+  async removeGuest(simulation, { offset }) {
+    const guest = selectListedGuest(simulation, offset);
+    if (guest)
+      simulation.removedGuest = await simulation.host.parties.removeGuest(PARTY_ID, guest.id);
   },
-  async restoreGuest(club) {
-    if (club.removedGuest) await club.host.parties.restoreGuest(PARTY_ID, club.removedGuest);
-    club.removedGuest = undefined;
+  async restoreGuest(simulation) {
+    if (simulation.removedGuest)
+      await simulation.host.parties.restoreGuest(PARTY_ID, simulation.removedGuest);
+    simulation.removedGuest = undefined;
   },
   async scanReplyCode({ host, replyCodes }, { offset, conflictResolution }) {
     const code = selectItem(replyCodes, offset);
@@ -87,8 +89,8 @@ export const CLUB_ACTIONS = {
   async leaveParty({ guests }, { guestIndex }) {
     await guests[guestIndex].parties.deleteParty(PARTY_ID);
   },
-  async restartHost(club) {
-    club.host = await restartApp(club.host);
+  async restartHost(simulation) {
+    simulation.host = await restartApp(simulation.host);
   },
   async restartGuest({ guests }, { guestIndex }) {
     guests[guestIndex] = await restartApp(guests[guestIndex]);
@@ -96,13 +98,13 @@ export const CLUB_ACTIONS = {
 };
 
 /** Calls `checkStep` after each step, with the host's party as it was before the step. */
-export async function runSteps(club, steps, checkStep) {
+export async function runSteps(simulation, steps, checkStep) {
   for (const step of steps) {
-    const previousParty = getParty(club.host);
-    await CLUB_ACTIONS[step.actionName](club, step);
-    club.partyCodes.add(getCode(club.host));
-    for (const guest of club.guests.filter((app) => getParty(app)))
-      club.replyCodes.add(getCode(guest));
+    const previousParty = getParty(simulation.host);
+    await SIMULATION_ACTIONS[step.actionName](simulation, step);
+    simulation.partyCodes.add(getCode(simulation.host));
+    for (const guest of simulation.guests.filter((app) => getParty(app)))
+      simulation.replyCodes.add(getCode(guest));
     await checkStep?.(previousParty);
   }
 }
