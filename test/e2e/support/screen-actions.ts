@@ -47,6 +47,9 @@ export async function dragElement(phone, locator, offset) {
 
 export async function setOffline(phone, isOffline) {
   // Unlike a phone, a browser downloads the app's own code, fonts and QR decoder.
-  await phone.waitForLoadState("networkidle");
+  await phone.getByRole("button").first().waitFor();
+  await phone.waitForFunction(() =>
+    performance.getEntriesByType("resource").some(({ name }) => name.includes("zxing_reader")),
+  );
   await phone.context().setOffline(isOffline);
 }
